@@ -31,7 +31,7 @@ const onlyPackages = (...allowed) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['android', 'ios', '.build', '.dev-data', '**/.expo', 'test-results']),
+  globalIgnores(['android', 'ios', '**/.build', '.dev-data', '**/.expo', 'test-results']),
   expo,
   {
     files: ['**/*.{ts,tsx,mts}'],

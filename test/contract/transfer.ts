@@ -92,15 +92,18 @@ export function transferContract(subject) {
   });
 
   test('pauses a silent connection at once, and is stopped after a kill', async () => {
-    const { url } = serve({ body: BODY, stallAt: MIB });
-    await start(url);
-    await until({ phase: 'running', response: { status: 200 } });
+    async function startStalling() {
+      const { path, url } = serve({ body: BODY, stallAt: MIB });
+      await start(url);
+      await vi.waitFor(() => expect(subject.server.requests.at(-1).path).toBe(path), 30_000);
+      expect(await status()).toMatchObject({ phase: 'running' });
+    }
+    await startStalling();
     await subject.fetcher.pause();
     expect(await status()).toMatchObject({ phase: 'stopped' });
     expect((await status()).failure).toBeUndefined();
 
-    await start(url);
-    await until({ phase: 'running', response: { status: 200 } });
+    await startStalling();
     await subject.relaunch();
     await until({ phase: 'stopped' });
   });

@@ -16,7 +16,7 @@ export function noise(seed: string, length: number): Buffer {
 }
 
 /** Bytes that name their file and compress well, for fixtures that are stored. */
-export const filler = (path: string, length: number) => Buffer.alloc(length, `${path}\n`);
+export const filler = (path: string, length: number): Buffer => Buffer.alloc(length, `${path}\n`);
 
 export function put(root: string, path: string, content: Uint8Array | string): string {
   const full = join(root, path);

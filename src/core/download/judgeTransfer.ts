@@ -1,6 +1,6 @@
 /** The download's rules: what a transfer's status means for its job. They decide, and do no work. */
 import type { TransferStatus } from '../ports/imageFetcher';
-import { Problem } from '../problem';
+import { Problem, type ProblemCode, reasonOf } from '../problem';
 import { type DownloadJob, withoutKeptBytes } from './downloadJob';
 import { problemOfRefusal } from './headerCheck';
 import { problemOfNetwork, redirectTarget } from './http';
@@ -15,8 +15,13 @@ export type Judgement = { job: DownloadJob } & (
   | { next: 'halt'; problem: Problem }
 );
 
+const halt = (job: DownloadJob, code: ProblemCode): Judgement => ({ next: 'halt', job, problem: new Problem(code) });
+
+const showsOtherFile = ({ remote }: DownloadJob, response: Response) =>
+  remote !== undefined && compareRemoteFiles(remote, remoteFileOf(response)) === 'different';
+
 function startOver(job: DownloadJob, response: Response): Judgement {
-  const hasChanged = job.remote && compareRemoteFiles(job.remote, remoteFileOf(response)) === 'different';
+  const hasChanged = showsOtherFile(job, response);
   const emptied = withoutKeptBytes(job, hasChanged ? 'file-changed' : 'cannot-resume');
   return { next: 'start-over', job: hasChanged ? { ...emptied, totalBytes: undefined } : emptied };
 }
@@ -26,12 +31,14 @@ function acceptBody(job: DownloadJob, response: Response): DownloadJob | undefin
   const answered = remoteFileOf(response);
   const accepted = { ...job, finalUrl: response.url, totalBytes: answered.totalBytes ?? job.totalBytes };
   const start = response.status === 200 ? 0 : contentRangeOf(response).start;
-  if (response.bodyOffset === 0 && start === 0) return { ...accepted, remote: answered };
+  if (response.bodyOffset === 0 && start === 0) {
+    return { ...accepted, remote: answered, startedOver: showsOtherFile(job, response) ? 'file-changed' : job.startedOver };
+  }
 
   const isInPlace = response.status === 206 && start !== undefined && start === (response.bodyOffset ?? start);
   // A system that resumed by itself before the app saw its first answer has checked the validator itself.
   const known = job.remote ?? (response.bodyOffset === undefined ? answered : undefined);
-  return isInPlace && known && compareRemoteFiles(known, answered) !== 'different'
+  return isInPlace && known && !showsOtherFile(job, response)
     ? { ...accepted, remote: known }
     : undefined;
 }
@@ -41,7 +48,7 @@ function judgeProgress(job: DownloadJob, { phase, failure, response }: TransferS
   if (failure) return { next: 'halt', job, problem: problemOfNetwork(failure) };
   // With no length to go by, only the end of the stream says that the file is whole.
   const isWhole = phase === 'finished' && response && job.receivedBytes === (job.totalBytes ?? job.receivedBytes);
-  return isWhole ? { next: 'finish', job } : { next: 'halt', job, problem: new Problem('network-lost') };
+  return isWhole ? { next: 'finish', job } : halt(job, 'network-lost');
 }
 
 export function judgeTransfer(earlier: DownloadJob, status: TransferStatus): Judgement {
@@ -49,12 +56,16 @@ export function judgeTransfer(earlier: DownloadJob, status: TransferStatus): Jud
   const job = { ...earlier, receivedBytes, resumeData: status.resumeToken };
   if (!response) return judgeProgress(job, status);
   if (receivedBytes < earlier.receivedBytes) job.startedOver ??= 'cannot-resume';
-  if (!response.url.startsWith('https://')) throw new Problem('redirect-not-https');
+  if (!response.url.startsWith('https://')) return halt(withoutKeptBytes(job), 'redirect-not-https');
 
-  const url = redirectTarget(response);
-  if (url !== undefined) return { next: 'follow', job, url };
+  try {
+    const url = redirectTarget(response);
+    if (url !== undefined) return { next: 'follow', job, url };
+  } catch (error) {
+    return halt(job, reasonOf(error).code);
+  }
   if (response.status === 416) {
-    const isSameFile = job.remote && compareRemoteFiles(job.remote, remoteFileOf(response)) !== 'different';
+    const isSameFile = job.remote && !showsOtherFile(job, response);
     const totalBytes = contentRangeOf(response).totalBytes ?? job.remote?.totalBytes;
     return isSameFile && receivedBytes === totalBytes ? { next: 'finish', job } : startOver(job, response);
   }
@@ -63,9 +74,8 @@ export function judgeTransfer(earlier: DownloadJob, status: TransferStatus): Jud
   }
   if (isWebPage(response)) {
     // An expired link often leads to a page. Unless it was written over them, the kept bytes wait for a fresh link.
-    if (response.status === 206 || response.bodyOffset === 0)
-      return { next: 'halt', job: withoutKeptBytes(job), problem: new Problem('link-is-web-page') };
-    return { next: 'halt', job, problem: new Problem('link-expired') };
+    const wasWritten = response.status === 206 || response.bodyOffset === 0;
+    return wasWritten ? halt(withoutKeptBytes(job), 'link-is-web-page') : halt(job, 'link-expired');
   }
   const accepted = acceptBody(job, response);
   if (!accepted || receivedBytes > (accepted.remote?.totalBytes ?? Infinity)) return startOver(job, response);

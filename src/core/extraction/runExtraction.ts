@@ -7,22 +7,17 @@ import type { DestinationCheck, Extraction } from './preflight';
 import { compareWithImage } from './readBack';
 import { type WriteControl, writeFiles } from './writeFiles';
 
-export interface RunControl extends WriteControl {
-  skipReadBack?: AbortSignal;
-}
-
 async function writeAndReadBack(
   extraction: Extraction,
   check: DestinationCheck,
-  control: RunControl,
+  control: WriteControl,
 ): Promise<Verification> {
   await requireUnchanged(extraction.io, extraction.image);
   await removeUnfinishedFiles(extraction, check, control);
   const journal = await writeFiles(extraction, check, control);
 
-  // Every file is flushed by now, so a cancel has only the read-back left to stop.
-  const signal = AbortSignal.any([control.signal, control.skipReadBack].filter((each) => each !== undefined));
-  const readBack = await compareWithImage(extraction, 'verifying', () => true, { ...control, signal });
+  // Every file is flushed by now, so a cancel only skips the read-back.
+  const readBack = await compareWithImage(extraction, 'verifying', () => true, control);
   const [firstDiffering] = readBack.differing;
   if (firstDiffering !== undefined) {
     await requireStillThere(extraction, check);
@@ -43,7 +38,7 @@ async function requireStillThere({ io, folder }: Extraction, check: DestinationC
 export async function runExtraction(
   extraction: Extraction,
   check: DestinationCheck,
-  control: RunControl,
+  control: WriteControl,
 ): Promise<Verification> {
   const [blocker] = [...extraction.plan.obstacles, ...check.blockers];
   if (blocker) throw Problem.from(blocker);

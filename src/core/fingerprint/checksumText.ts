@@ -41,6 +41,10 @@ function findBrokenHashes(text: string): string[] {
   return findHexRuns(unlabelled).map((words) => words.join(''));
 }
 
+/** A page or a message may run the lines of a list together. */
+const unflatten = (line: string) =>
+  /^[0-9a-f]{64} /i.test(line) ? line.split(/(?<=\.\w{1,8}) (?=[0-9a-f]{64} )/i) : line.split(/ (?=SHA256 \()/);
+
 /** Throws if the text holds no SHA-256. */
 export function readChecksums(pasted: string): ChecksumLine[] {
   if (pasted.length > TEXT_LIMITS.pastedLength) throw new Problem('text-too-long');
@@ -48,7 +52,7 @@ export function readChecksums(pasted: string): ChecksumLine[] {
   const found: ChecksumLine[] = [];
   let hasOtherAlgorithm = false;
 
-  for (const line of text.split(/[\r\n\u0085\u2028\u2029]+/)) {
+  for (const line of text.split(/[\r\n\u0085\u2028\u2029]+/).flatMap(unflatten)) {
     const words = line.match(HEX_WORD) ?? [];
     const hashes = OTHER_ALGORITHM.test(line) ? [] : words.filter((word) => word.length === SHA256_DIGITS);
     hasOtherAlgorithm ||= words.some((word) => [SHA256_DIGITS, ...OTHER_DIGITS].includes(word.length));

@@ -43,7 +43,8 @@ export async function fetchVendorList(ports: ListPorts, source: ListSource): Pro
     const first = await fetchOnce(ports, source);
     // A release that lands between two requests pairs a list with another's signature.
     const list = first.result === 'bad' ? await fetchOnce(ports, source).catch(() => first) : first;
-    if (list.result !== 'bad') readChecksums(list.text);
+    // A sign-in page in the list's place is no list, rather than a forged one.
+    if (list.text !== '' || list.result !== 'bad') readChecksums(list.text);
     return { ...list, host: hostOf(source.url) };
   } catch (cause) {
     throw new Problem('list-unavailable', { subject: hostOf(source.url) }, { cause });

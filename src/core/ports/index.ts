@@ -30,6 +30,8 @@ export interface Device {
   pickImage(): Promise<{ place: Place; fileName: string } | undefined>;
   pickFolder(): Promise<Place | undefined>;
   share(file: Place): Promise<void>;
+  /** Lets the user put a copy in Files. False if they back out. */
+  saveCopy(file: Place, fileName: string): Promise<boolean>;
   openPage(url: string): Promise<void>;
   readClipboard(): Promise<string>;
   writeClipboard(text: string): Promise<void>;

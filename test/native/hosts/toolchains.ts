@@ -15,7 +15,14 @@ export const SWIFT_MODULE = 'modules/image-io/ios';
 
 export function withKotlin(...command: string[]): string[] {
   const prefix = join(TOOLCHAINS, 'kotlin');
-  return ['env', `PATH=${prefix}/bin:${process.env.PATH}`, `JAVA_HOME=${prefix}/lib/jvm`, 'LC_ALL=C.UTF-8', ...command];
+  return [
+    'env',
+    `PATH=${prefix}/bin:${process.env.PATH}`,
+    `CONDA_PREFIX=${prefix}`,
+    `JAVA_HOME=${prefix}/lib/jvm`,
+    'LC_ALL=C.UTF-8',
+    ...command,
+  ];
 }
 
 export const withSwift = (...command: string[]) => [

@@ -16,7 +16,10 @@ import java.util.Base64
 import kotlin.concurrent.thread
 import kotlin.system.exitProcess
 
-private val bytesAsBase64 = JsonSerializer<ByteArray> { bytes, _, context -> context.serialize(mapOf("base64" to Base64.getEncoder().encodeToString(bytes))) }
+private val bytesAsBase64 =
+    JsonSerializer<ByteArray> { bytes, _, context ->
+        context.serialize(mapOf("base64" to Base64.getEncoder().encodeToString(bytes)))
+    }
 private val gson = GsonBuilder().registerTypeAdapter(ByteArray::class.java, bytesAsBase64).create()
 
 private fun parse(text: String): Json = gson.fromJson<Json>(text, Map::class.java)
@@ -36,32 +39,44 @@ fun main(args: Array<String>) {
     val io = ImageIo(PathPlatform(maxReadBytes.toInt())) { send(json("event" to "onProgress", "payload" to it)) }
     val transfer = Transfer(File(storage), File(statusFile)) { send(json("event" to "onTransfer", "payload" to it)) }
 
-    fun answer(method: String, request: String, literals: ByteArray): Any =
-        when (method) {
-            "fileFacts" -> io.fileFacts(parse(request))
-            "read" -> io.read(parse(request))
-            "spool" -> io.spool(parse(request))
-            "hash" -> io.hash(parse(request))
-            "finishDigest" -> io.finishDigest(request)
-            "copy" -> io.copy(parse(request), literals)
-            "compare" -> io.compare(parse(request), literals)
-            "folderFacts" -> io.folderFacts(parse(request))
-            "list" -> io.list(parse(request))
-            "remove" -> io.remove(parse(request))
-            "cancel" -> io.cancel(request)
-            "request" -> smallRequest(parse(request))
-            "start" -> transfer.start(parse(request))
-            "pause" -> transfer.pause()
-            "forget" -> transfer.forget()
-            "status" -> json("transfer" to transfer.status())
-            "digestFromMemory" -> digestFromMemory(request.toInt())
-            else -> error("No such call: $method")
-        }
+    fun answer(method: String, request: String, literals: ByteArray): Any = when (method) {
+        "fileFacts" -> io.fileFacts(parse(request))
+        "read" -> io.read(parse(request))
+        "spool" -> io.spool(parse(request))
+        "hash" -> io.hash(parse(request))
+        "finishDigest" -> io.finishDigest(request)
+        "copy" -> io.copy(parse(request), literals)
+        "compare" -> io.compare(parse(request), literals)
+        "folderFacts" -> io.folderFacts(parse(request))
+        "list" -> io.list(parse(request))
+        "remove" -> io.remove(parse(request))
+        "cancel" -> io.cancel(request)
+        "request" -> smallRequest(parse(request))
+        "start" -> transfer.start(parse(request))
+        "pause" -> transfer.pause()
+        "forget" -> transfer.forget()
+        "status" -> json("transfer" to transfer.status())
+        "digestFromMemory" -> digestFromMemory(request.toInt())
+        else -> error("No such call: $method")
+    }
 
     for (call in generateSequence(::readlnOrNull).map(::parse)) {
         thread {
-            val result = runCatching { answer(call.field("method"), call.field("request"), Base64.getDecoder().decode(call.field<String>("literals"))) }
-            send(json("id" to call["id"], "result" to result.getOrNull().takeIf { it != Unit }, "error" to result.exceptionOrNull()?.stackTraceToString()))
+            val result =
+                runCatching {
+                    answer(
+                        call.field("method"),
+                        call.field("request"),
+                        Base64.getDecoder().decode(call.field<String>("literals")),
+                    )
+                }
+            send(
+                json(
+                    "id" to call["id"],
+                    "result" to result.getOrNull().takeIf { it != Unit },
+                    "error" to result.exceptionOrNull()?.stackTraceToString(),
+                ),
+            )
         }
     }
     exitProcess(0)

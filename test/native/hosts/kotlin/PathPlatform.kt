@@ -24,16 +24,15 @@ import kotlin.io.path.listDirectoryEntries
 import kotlin.io.path.name
 
 /** `java.nio.file` turns these errnos into classes and drops their text. */
-private fun <Value> withErrno(work: () -> Value): Value =
-    try {
-        work()
-    } catch (_: NoSuchFileException) {
-        throw ErrnoError("ENOENT")
-    } catch (_: FileAlreadyExistsException) {
-        throw ErrnoError("EEXIST")
-    } catch (_: DirectoryNotEmptyException) {
-        throw ErrnoError("ENOTEMPTY")
-    }
+private fun <Value> withErrno(work: () -> Value): Value = try {
+    work()
+} catch (_: NoSuchFileException) {
+    throw ErrnoError("ENOENT")
+} catch (_: FileAlreadyExistsException) {
+    throw ErrnoError("EEXIST")
+} catch (_: DirectoryNotEmptyException) {
+    throw ErrnoError("ENOTEMPTY")
+}
 
 /** Stands where Android's document providers do on a phone. */
 class PathPlatform(private val maxReadBytes: Int) : Platform {
@@ -41,23 +40,27 @@ class PathPlatform(private val maxReadBytes: Int) : Platform {
 
     override fun fileFacts(uri: String): Json = withErrno {
         val path = pathOf(uri)
-        json("sizeBytes" to Files.size(path), "modifiedMs" to Files.getLastModifiedTime(path).toMillis(), "canSeek" to Files.isRegularFile(path))
+        json(
+            "sizeBytes" to Files.size(path),
+            "modifiedMs" to Files.getLastModifiedTime(path).toMillis(),
+            "canSeek" to Files.isRegularFile(path),
+        )
     }
 
-    override fun openImage(uri: String): ImageFile =
-        object : ImageFile(withErrno { FileChannel.open(pathOf(uri)) }) {
-            override fun read(into: ByteBuffer, position: Long): Int {
-                val count = super.read(into.part(into.position(), minOf(into.remaining(), maxReadBytes)), position)
-                into.position(into.position() + maxOf(count, 0))
-                return count
-            }
+    override fun openImage(uri: String): ImageFile = object : ImageFile(withErrno { FileChannel.open(pathOf(uri)) }) {
+        override fun read(into: ByteBuffer, position: Long): Int {
+            val count = super.read(into.part(into.position(), minOf(into.remaining(), maxReadBytes)), position)
+            into.position(into.position() + maxOf(count, 0))
+            return count
         }
+    }
 
     override fun openStream(uri: String): InputStream = pathOf(uri).toFile().inputStream()
 
     override fun openFolder(uri: String): Destination = PathDestination(pathOf(uri))
 
-    override fun allocateAligned(bytes: Int): ByteBuffer = ByteBuffer.allocateDirect(bytes + 4096).alignedSlice(4096).part(0, bytes)
+    override fun allocateAligned(bytes: Int): ByteBuffer =
+        ByteBuffer.allocateDirect(bytes + 4096).alignedSlice(4096).part(0, bytes)
 }
 
 private class PathDestination(private val root: Path) : Destination {
@@ -85,7 +88,9 @@ private class PathDestination(private val root: Path) : Destination {
         if (!isFolder(root.resolve(path))) withErrno { Files.createDirectory(root.resolve(path)) }
     }
 
-    override fun create(path: String): FileChannel = withErrno { FileChannel.open(root.resolve(path), StandardOpenOption.CREATE_NEW, StandardOpenOption.WRITE) }
+    override fun create(path: String): FileChannel = withErrno {
+        FileChannel.open(root.resolve(path), StandardOpenOption.CREATE_NEW, StandardOpenOption.WRITE)
+    }
 
     override fun flushFolder(path: String) = withErrno { FileChannel.open(root.resolve(path)).use { it.force(true) } }
 

@@ -1,0 +1,1 @@
+export { ExtractionScreen as default } from '../screens/extraction/ExtractionScreen';

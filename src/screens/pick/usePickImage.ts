@@ -1,0 +1,11 @@
+import { openFromHome } from '../shell/navigation';
+import { useStores } from '../shell/stores';
+
+/** Opens the system's picker, and then the image that the user chose. */
+export function usePickImage() {
+  const { shelf } = useStores();
+  return async () => {
+    const image = await shelf.pick();
+    if (image) openFromHome(`/image/${image.id}`);
+  };
+}

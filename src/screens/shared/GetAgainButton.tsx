@@ -1,0 +1,29 @@
+import { findEntry } from '../../core/catalog/sourceEntry';
+import { Button } from '../../ui/Button';
+import { usePickImage } from '../pick/usePickImage';
+import { openFromHome } from '../shell/navigation';
+import { useStores } from '../shell/stores';
+import type { ImageProps } from './withImage';
+
+/** The way on from an image that is gone, damaged or not the vendor's. A download starts again from nothing. */
+export function GetAgainButton({ image }: ImageProps) {
+  const stores = useStores();
+  const pickImage = usePickImage();
+  const { origin, sourceId, url } = image.record;
+  if (origin === 'files' && image.problem)
+    return <Button kind="main" icon="folder" label="اختر الملف من جديد" onPress={pickImage} />;
+
+  const entry = findEntry(stores.catalog, sourceId) ?? image.fingerprint.vendor?.entry;
+  if (!entry && !url)
+    return <Button kind="main" icon="library" label="نزّل الصورة من المكتبة" onPress={() => openFromHome('/library')} />;
+
+  function downloadAgain() {
+    const offer = stores.offerFor(entry);
+    const link = entry?.directUrl ? undefined : url;
+    offer.setLinkText(link ?? '');
+    if (link) void offer.checkLink();
+    else if (entry?.directUrl) void offer.checkLibrary();
+    openFromHome(entry ? `/library/${entry.id}` : '/link');
+  }
+  return <Button kind="main" icon="download" label="نزّل من جديد" onPress={downloadAgain} />;
+}
