@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 import { hermesBuiltIns } from './scripts/hermesBuiltIns.mjs';
 
 const SHIPPED = ['index.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.ts'];
@@ -45,7 +45,7 @@ export default defineConfig([
     files: [...SHIPPED, '{dev,bench,scripts}/**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
-      ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map((config) => config.rules)),
+      ...Object.assign({}, ...typescript.recommendedTypeChecked.map((config) => config.rules)),
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
     },

@@ -12,6 +12,8 @@ const PROVIDED = [
   /^AbortController(\.(abort|signal))?$/,
   /^AbortSignal(\.(aborted|any|addEventListener|removeEventListener))?$/,
   /^(set|clear)Timeout$/,
+  // Metro's.
+  /^require$/,
 ];
 const ABSENT_FROM_ES2022 = /^(SharedArrayBuffer|Atomics)\b/;
 

@@ -27,11 +27,8 @@ const VIEWS: Record<string, View> = {
 
 /** What a phone does to every text when its owner asks for larger type. */
 const scaleText = (page: Page, scale: number) =>
-  page.locator('#root [dir=auto]').evaluateAll((elements, factor) => {
-    for (const { style } of elements) style.fontSize = style.lineHeight = '';
-    for (const element of factor === 1
-      ? []
-      : elements.filter((each) => !each.parentElement?.closest('[aria-hidden]'))) {
+  page.locator('[dir=auto]').evaluateAll((elements, factor) => {
+    for (const element of elements.filter((each) => !each.parentElement?.closest('[aria-hidden]'))) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       Object.assign(element.style, {
         fontSize: `calc(${fontSize} * ${factor})`,
@@ -46,7 +43,7 @@ async function photograph(page: Page, { isDark, hasLargeText, ...size }: View, p
   await page.waitForTimeout(300);
   if (hasLargeText) await scaleText(page, 2);
   await page.screenshot({ path, style: '.dev.bar { display: none }' });
-  await scaleText(page, 1);
+  if (hasLargeText) await scaleText(page, 0.5);
   await page.setViewportSize(PHONE.viewport);
 }
 

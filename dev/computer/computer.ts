@@ -7,7 +7,6 @@ import type { SourceEntry } from '../../src/core/catalog/sourceEntry';
 import type { Place } from '../../src/core/ports/imageIo';
 import { startFixtureServer } from '../../test/server/fixtureServer';
 import { StandInDrives } from '../../test/standins/drives';
-import type { ReadOptions } from '../../test/standins/io/imageReader';
 import { NodeFetcher } from '../../test/standins/nodeFetcher';
 import { createNodeImageIo, pathOf, placeAt } from '../../test/standins/nodeImageIo';
 import { createNodeStorage } from '../../test/standins/nodeStorage';
@@ -30,7 +29,7 @@ async function describePath(given: string) {
 }
 
 /** This computer, standing in for a phone. All that it keeps lies under `home`. */
-export async function createComputer(home: string, beforeStep?: ReadOptions['beforeStep']) {
+export async function createComputer(home: string) {
   const [samples, storageFolder, emptyFolder] = ['samples', 'app/images', 'empty-folder'].map((name) =>
     join(home, name),
   ) as [string, string, string];
@@ -43,7 +42,7 @@ export async function createComputer(home: string, beforeStep?: ReadOptions['bef
     loopbackCertificate: server.certificate,
   });
   const io = drives.mountOn(
-    createNodeImageIo({ beforeStep: async (task) => (conditions.isSlow ? sleep(SLOW_STEP_MS) : beforeStep?.(task)) }),
+    createNodeImageIo({ beforeStep: async () => (conditions.isSlow ? sleep(SLOW_STEP_MS) : undefined) }),
   );
   const links = serveSampleLinks(server);
   let sampleLibrary: Promise<SourceEntry[]> | undefined;

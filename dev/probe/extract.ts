@@ -46,9 +46,14 @@ export async function extract(
     job = { ...job, destinationFs: check.destinationFs };
     if (check.blockers.length > 0) return stoppedBy(job, check.blockers);
 
+    const skip = new AbortController();
     const verification = await runExtraction(extraction, check, {
+      signal: skip.signal,
       saveJournal: () => undefined,
-      onProgress: (progress) => (job = withProgress(job, progress)),
+      onProgress: (progress) => {
+        job = withProgress(job, progress);
+        if (progress.phase === 'verifying' && options['skip-read-back']) skip.abort();
+      },
       fingerprint: accepted && { accepted, onHashed: () => undefined },
     });
     return { ...job, state: 'completed', verification };

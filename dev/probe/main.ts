@@ -4,6 +4,7 @@ import { Problem, reasonOf } from '../../src/core/problem';
 
 export interface Options {
   'split-wim'?: boolean;
+  'skip-read-back'?: boolean;
   sha256?: string;
 }
 
@@ -26,7 +27,7 @@ const COMMANDS: Partial<Record<string, Command>> = {
     run: async (args) => (await import('./fingerprint')).signature(...args),
   },
   extract: {
-    usage: 'IMAGE FOLDER [--split-wim] [--sha256 HEX]',
+    usage: 'IMAGE FOLDER [--split-wim] [--sha256 HEX] [--skip-read-back]',
     run: async ([image, folder], options) => (await import('./extract')).extract(image, folder, options),
   },
   download: { usage: 'URL FOLDER', run: async ([url, folder]) => (await import('./download')).download(url, folder) },
@@ -34,7 +35,11 @@ const COMMANDS: Partial<Record<string, Command>> = {
 
 function readCommandLine() {
   try {
-    const options = { 'split-wim': { type: 'boolean' }, sha256: { type: 'string' } } as const;
+    const options = {
+      'split-wim': { type: 'boolean' },
+      'skip-read-back': { type: 'boolean' },
+      sha256: { type: 'string' },
+    } as const;
     const {
       positionals: [name = '', ...args],
       values,

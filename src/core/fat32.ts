@@ -8,7 +8,6 @@ const ENTRY_BYTES = 32;
 const CHARACTERS_PER_ENTRY = 13;
 
 /** U+FFFD stands where a name's bytes were not text, so writing it would rename the file. */
-// eslint-disable-next-line no-control-regex -- FAT32 forbids control characters
 export const FORBIDDEN_IN_NAMES = /["*/:<>?\\|\x00-\x1f\ufffd\p{Cs}]/u;
 
 /** A trailing dot or space would be dropped without a word. */

@@ -47,7 +47,12 @@ export async function launchStores(ports: Ports) {
       return offer;
     },
     openPage: (url: string) => messages.reporting(() => device.openPage(url)),
-    readClipboard: () => messages.reporting(() => device.readClipboard()),
+    readClipboard: () =>
+      messages.reporting(async () => {
+        const text = await device.readClipboard();
+        if (text === '') messages.tell({ kind: 'clipboard-empty' });
+        return text;
+      }),
     copyText: (text: string) =>
       messages.reporting(() => device.writeClipboard(text).then(() => messages.tell({ kind: 'copied' }))),
   };

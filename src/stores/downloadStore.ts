@@ -159,7 +159,7 @@ export class DownloadStore {
         work.advance(now.receivedBytes, now.totalBytes);
       },
     });
-    if (ended.state !== 'completed') return saved.note('download', ended);
+    if (ended.state !== 'completed') return void saved.note('download', ended);
     await this.keep(ended, work.signal).catch((error: unknown) =>
       saved.note('download', work.signal.aborted ? withState(ended, 'paused') : haltedBy(ended, reasonOf(error))),
     );

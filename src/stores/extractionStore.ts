@@ -165,11 +165,11 @@ export class ExtractionStore {
   }
 
   /** Keeps the screen awake and the image in place. */
-  private async holding<Value>(image: ImageStore, use: (work: Work) => Promise<Value>): Promise<Value> {
+  private async holding<Value>(image: ImageStore, job: (work: Work) => Promise<Value>): Promise<Value> {
     const work = (this.work = new Work(undefined));
     this.shelf.inUse = image;
     try {
-      return await this.context.presence.whileAwake(() => use(work));
+      return await this.context.presence.whileAwake(() => job(work));
     } finally {
       assign<ExtractionStore>(this, { work: undefined, progress: undefined });
       assign(this.shelf, { inUse: undefined });

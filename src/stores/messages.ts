@@ -24,6 +24,7 @@ export type Notice =
         | 'copy-removed'
         | 'copy-saved'
         | 'copied'
+        | 'clipboard-empty'
         | 'left-screen';
     };
 

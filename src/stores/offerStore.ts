@@ -7,7 +7,6 @@ import type { Context } from './context';
 import { assign, makeStore } from './observable';
 
 interface Attempt {
-  from: 'library' | 'link';
   offer?: Offer;
   storageWarning?: StorageWarning;
   problem?: Reason;
@@ -40,25 +39,25 @@ export class OfferStore {
   }
 
   checkLink(): Promise<void> {
-    return this.check('link', () => offerFromLink(this.context, parseLink(this.linkText), this.entry));
+    return this.check(() => offerFromLink(this.context, parseLink(this.linkText), this.entry));
   }
 
   async checkLibrary(): Promise<void> {
     const { entry, context } = this;
     const mayUseHost = async (host: string) =>
       this.isChecking && context.messages.ask({ kind: 'use-mirror', subject: host });
-    if (entry) await this.check('library', () => offerFromLibrary(context, entry, mayUseHost));
+    if (entry) await this.check(() => offerFromLibrary(context, entry, mayUseHost));
   }
 
-  private async check(from: Attempt['from'], find: () => Promise<Offer>): Promise<void> {
+  private async check(find: () => Promise<Offer>): Promise<void> {
     if (this.isChecking) return;
-    const begun = (this.attempt = { from });
+    const begun = (this.attempt = {});
     let ended: Attempt;
     try {
       const offer = await find();
-      ended = { from, offer, storageWarning: storageWarningFor(offer.remote, await this.context.storage.freeBytes()) };
+      ended = { offer, storageWarning: storageWarningFor(offer.remote, await this.context.storage.freeBytes()) };
     } catch (error) {
-      ended = { from, problem: reasonOf(error) };
+      ended = { problem: reasonOf(error) };
     }
     if (this.attempt === begun) assign<OfferStore>(this, { attempt: ended });
   }

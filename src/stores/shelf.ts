@@ -1,4 +1,5 @@
 import { when } from 'mobx';
+import * as v from 'valibot';
 import { toSafeName } from '../core/download/fileName';
 import { newId } from '../core/ids';
 import { isDiskFull, throwIfFailed, valueOf } from '../core/io/failures';
@@ -6,6 +7,7 @@ import { locateImage } from '../core/io/imageFile';
 import { runTask } from '../core/io/task';
 import type { Place } from '../core/ports/imageIo';
 import { Problem } from '../core/problem';
+import { FileName } from '../core/schemas';
 import { bestEffort, type Context } from './context';
 import { COPY_PREFIX, type ImageRecord } from './imageRecord';
 import { ImageStore, type Slot } from './imageStore';
@@ -42,7 +44,7 @@ export class Shelf {
     const image = await this.context.messages.reporting(async () => {
       this.requireIdle('picked');
       const file = await this.context.device.pickImage();
-      return file && this.admit(valueOf(await this.context.io.keep(file.place)), toSafeName(file.fileName));
+      return file && this.admit(valueOf(await this.context.io.keep(file.place)), file.fileName);
     });
     assign<Shelf>(this, { isPicking: false, copying: undefined });
     return image;
@@ -112,11 +114,13 @@ export class Shelf {
     if (this.inUse && this.inUse === this[slot]) throw new Problem('busy');
   }
 
-  private async admit(place: Place, fileName: string): Promise<ImageStore | undefined> {
+  private async admit(place: Place, givenName: string): Promise<ImageStore | undefined> {
     const { io, storage } = this.context;
     const copyId = COPY_PREFIX + newId();
     try {
       const { canSeek, ...stamp } = valueOf(await io.fileFacts(place));
+      // A file that stays in place keeps its name exactly, since the name is then never part of a path.
+      const fileName = canSeek && v.is(FileName, givenName) ? givenName : toSafeName(givenName);
       const location = canSeek
         ? { id: newId(), localUri: place.uri, bookmark: place.bookmark, ...stamp }
         : { id: copyId, ...(await this.copyToStorage(place, storage.placeOf(copyId, fileName))) };

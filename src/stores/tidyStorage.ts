@@ -14,7 +14,7 @@ async function settleTransfer({ saved, fetcher, storage }: Context, stored: Stor
   const fileName = stored.find((file) => file.id === id)?.fileName;
   if (id !== keptId && saved.unreadable.size > 0 && !saved.get('download') && response && fileName) {
     const job = { ...newDownloadJob({ url: response.url, fileName, remote: response }), id, receivedBytes };
-    return saved.note('download', withState(job, 'paused'));
+    return void saved.note('download', withState(job, 'paused'));
   }
   await fetcher.pause();
   if (id !== keptId) await storage.remove(id);

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT = {
@@ -63,6 +64,11 @@ export const TYPE = {
   mono: { fontFamily: 'Mono', fontSize: 14, lineHeight: 24 },
 } as const;
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? DARK : LIGHT);
+/** Read once, at the root, so that every part changes at the same moment. */
+export const useSystemColors = (): Colors => (useColorScheme() === 'dark' ? DARK : LIGHT);
+
+export const ColorsContext = createContext(LIGHT);
+
+export const useColors = () => use(ColorsContext);
 
 export const useIsWide = () => useWindowDimensions().width >= 720;

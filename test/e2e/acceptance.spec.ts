@@ -47,7 +47,9 @@ test('3. Pause and resume', async ({ app }) => {
   await app.toggle('Airplane');
   await app.tap('استأنف');
   await app.see('Windows 11 Pro');
-  expect(app.site.server.requests.filter(({ method }) => method === 'GET').map(({ headers }) => headers.range)).toEqual([undefined, 'bytes=500000-']);
+  expect(app.site.server.requests.filter(({ method }) => method === 'GET').map(({ headers }) => headers.range)).toEqual(
+    [undefined, 'bytes=500000-'],
+  );
 });
 
 test('4. Last download kept', async ({ app }) => {
@@ -101,7 +103,9 @@ test('10. Successful extraction', async ({ app }) => {
   await app.see('اكتمل الاستخراج');
   await app.see('٢٢ من ٢٢');
   await app.see('لا يضمن الإقلاع');
-  expect(readdirSync(app.drive(), { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile())).toHaveLength(22);
+  expect(
+    readdirSync(app.drive(), { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile()),
+  ).toHaveLength(22);
 });
 
 test('11. Download-only entry', async ({ app }) => {

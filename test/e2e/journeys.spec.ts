@@ -3,11 +3,11 @@ import { fixtureBytes, writeFixture } from '../fixtures';
 import { expect, test } from './support/test';
 
 async function interruptBeforeLoaders(app, interrupt) {
-  app.site.allowSteps(1);
+  app.site.holdAt('loaders');
   await app.startExtraction(app.sample('windows'));
   await app.see('الملفات: ١٩');
   await interrupt();
-  app.site.allowSteps(Infinity);
+  app.site.holdAt(undefined);
 }
 
 test('from the library to a signed match, with no typing', async ({ app }) => {
@@ -44,7 +44,9 @@ test('no request is made that the user did not start', async ({ app }) => {
   await app.see('البصمة مطابقة');
   await app.launch();
   const image = 'debian-13.8.0-amd64-netinst.iso';
-  expect(app.site.requested.sort()).toEqual(['SHA256SUMS', 'SHA256SUMS.gpg', image, image, 'key.asc'].map((name) => `${app.site.server.origin}/debian/${name}`));
+  expect(app.site.requested.sort()).toEqual(
+    ['SHA256SUMS', 'SHA256SUMS.gpg', image, image, 'key.asc'].map((name) => `${app.site.server.origin}/debian/${name}`),
+  );
   expect(new Set(fromPage)).toEqual(new Set([app.site.url]));
 });
 
@@ -59,7 +61,8 @@ test("a picked image is compared with the vendor's list by a button that names t
 test('after a mismatch, "download again" starts from nothing', async ({ app }) => {
   await app.toggle('Sample library');
   await app.openSource('Debian');
-  const serve = (name) => app.site.server.serve('/debian/debian-13.8.0-amd64-netinst.iso', { body: fixtureBytes(name) });
+  const serve = (name) =>
+    app.site.server.serve('/debian/debian-13.8.0-amd64-netinst.iso', { body: fixtureBytes(name) });
   serve('kali');
   await app.tap('نزّل');
   await app.tap('ابدأ التنزيل');
@@ -104,12 +107,12 @@ test('a killed app shows the extraction as interrupted, and its partial copy can
 
 test('a mismatch found while copying writes no loader, and offers to remove the copy', async ({ app }) => {
   await app.pickImage(app.sample('windows'));
-  app.site.allowSteps(0);
+  app.site.holdAt('hashing');
   await app.tap('قارن البصمة');
   await app.type('بصمة الناشر', '0'.repeat(64));
   await app.startExtraction();
   await app.see('جارٍ نسخ الملفات');
-  app.site.allowSteps(Infinity);
+  app.site.holdAt(undefined);
   await expect(app.heading('البصمة غير مطابقة')).toBeVisible();
   expect(readdirSync(`${app.drive()}/efi/boot`)).toEqual([]);
   for (const name of ['احذف النسخة الناقصة', 'احذف']) await app.tap(name);

@@ -16,7 +16,12 @@ function build(output: string, fill: (scratch: string, tree: string) => void): s
 }
 
 /** About a thousand files, a loader that really starts, and a three-edition WIM of about `wimBytes`. */
-export const buildWindowsShaped = (output: string, wimBytes: number, wimOptions = ['--compress=LZX:1'], fileCounts?: number[]) =>
+export const buildWindowsShaped = (
+  output: string,
+  wimBytes: number,
+  wimOptions = ['--compress=LZX:1'],
+  fileCounts?: number[],
+) =>
   build(output, (scratch, tree) => {
     writeSetupFiles(tree, { fileCount: 1000, loader: buildLoader(scratch, '/sources/boot.wim') });
     writeSystemFiles(join(scratch, 'system'), wimBytes, fileCounts);
@@ -26,6 +31,11 @@ export const buildWindowsShaped = (output: string, wimBytes: number, wimOptions 
 
 export const buildKaliShaped = (output: string, poolBytes: number, packages = 3000) =>
   build(output, (scratch, tree) => {
-    writeKaliFiles(tree, { packages, packageBytes: poolBytes / packages, content: noise, loader: buildLoader(scratch, '/.disk/info') });
+    writeKaliFiles(tree, {
+      packages,
+      packageBytes: poolBytes / packages,
+      content: noise,
+      loader: buildLoader(scratch, '/.disk/info'),
+    });
     masterKali(tree, output);
   });

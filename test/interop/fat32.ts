@@ -12,12 +12,12 @@ export function newFat32Volume(mebibytes) {
 }
 
 /** Through FUSE, which also works under a kernel that has no FAT driver. */
-export async function whileMounted(volume, use) {
+export async function whileMounted(volume, work) {
   const folder = scratchFolder();
   const exited = once(spawn('fusefat', ['-f', '-s', '-o', 'rw+', volume, folder], { stdio: 'ignore' }), 'exit');
   await vi.waitFor(() => run('mountpoint', [folder]), 20_000);
   try {
-    await use(folder);
+    await work(folder);
   } finally {
     run('umount', [folder]);
     await exited;

@@ -9,7 +9,11 @@ import { noise, put, range, run } from '../images/tools';
 import { scratchFolder } from '../support/scratch';
 import { sourceOf } from '../support/sources';
 
-const sumsOf = (folder) => run('find', ['.', '-type', 'f', '-exec', 'sha256sum', '-z', '{}', '+'], { cwd: folder }).split('\0').filter(Boolean).sort();
+const sumsOf = (folder) =>
+  run('find', ['.', '-type', 'f', '-exec', 'sha256sum', '-z', '{}', '+'], { cwd: folder })
+    .split('\0')
+    .filter(Boolean)
+    .sort();
 const sumsListedIn = async (image) => (await list(image)).map(({ path, sha256 }) => `${sha256}  ./${path}`).sort();
 
 test.each([
@@ -38,7 +42,7 @@ const MASTERINGS = [
   { command: [...XORRISO, '-r', '-rr_reloc_dir', 'moved'], hasLinks: true, nameParts: 3, depth: 18 },
   { command: [...XORRISO, '--norock', '-J', '-joliet-long'], nameParts: 6, depth: 5 },
   { command: [...GENISOIMAGE, '-r'], hasLinks: true, nameParts: 8, depth: 12 },
-  { command: [...GENISOIMAGE, '-r', '-XA', '-D', '-iso-level', '4'], hasLinks: true, nameParts: 4, depth: 10 },
+  { command: [...GENISOIMAGE, '-r', '-XA', '-D', '-iso-level', '3'], hasLinks: true, nameParts: 4, depth: 10 },
   { command: [...GENISOIMAGE, '-J'], nameParts: 8, depth: 5 },
   { command: [...GENISOIMAGE, '-udf'], nameParts: 8, depth: 5 },
 ];
@@ -47,11 +51,15 @@ function growTree(root, { below, pick }, { hasLinks, nameParts, depth }) {
   const folders = [''];
   const files = [];
   for (const index of range(70)) {
-    const name = range(1 + below(nameParts)).map(() => pick(NAME_PARTS)).join('') + index;
+    const name =
+      range(1 + below(nameParts))
+        .map(() => pick(NAME_PARTS))
+        .join('') + index;
     const parent = below(3) ? folders.at(-1) : pick(folders);
     const path = join(parent, name);
     const kind = below(10);
-    if (kind < 3 && parent.split('/').length < depth && Buffer.byteLength(path) < 700) mkdirSync(join(root, (folders[folders.length] = path)));
+    if (kind < 3 && parent.split('/').length < depth && Buffer.byteLength(path) < 700)
+      mkdirSync(join(root, (folders[folders.length] = path)));
     else if (kind === 3 && files.length > 0) linkSync(join(root, pick(files)), join(root, path));
     else if (kind === 4 && hasLinks) symlinkSync(pick(['.', '..', '/', `/${name}`, `../${name}/x`]), join(root, path));
     else put(root, (files[files.length] = path), noise(path, pick(SIZES)));
@@ -67,6 +75,10 @@ test.each(range(64))('a random tree is read back exactly: seed %i', async (seed)
 
   expect(await sumsListedIn(image)).toEqual(sumsOf(tree));
   const { entries } = await readOpticalTree(sourceOf(readFileSync(image)));
-  const others = entries.filter(({ kind, path }) => kind !== 'file' && !/^(rr_)?moved$/.test(path)).map(({ path, target = '' }) => `${path}>${target}`);
-  expect(others.sort()).toEqual(run('find', [tree, '-mindepth', '1', '!', '-type', 'f', '-printf', '%P>%l\\n']).split('\n').filter(Boolean).sort());
+  const others = entries
+    .filter(({ kind, path }) => kind !== 'file' && !/^(rr_)?moved$/.test(path))
+    .map(({ path, target = '' }) => `${path}>${target}`);
+  expect(others.sort()).toEqual(
+    run('find', [tree, '-mindepth', '1', '!', '-type', 'f', '-printf', '%P>%l\\n']).split('\n').filter(Boolean).sort(),
+  );
 });

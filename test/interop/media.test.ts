@@ -42,7 +42,9 @@ test('a Windows-shaped image extracts as 7-Zip extracts it', async () => {
 test('a Kali-shaped image extracts to exactly what its md5sum.txt lists', async () => {
   const cwd = await extracted(IMAGES.Kali);
   const checked = run('md5sum', ['--check', 'md5sum.txt'], { cwd }).replaceAll(': OK', '').trim().split('\n');
-  expect(run('find', ['.', '!', '-type', 'd'], { cwd }).trim().split('\n').sort()).toEqual([...checked, './md5sum.txt'].sort());
+  expect(run('find', ['.', '!', '-type', 'd'], { cwd }).trim().split('\n').sort()).toEqual(
+    [...checked, './md5sum.txt'].sort(),
+  );
   expect(checked).toEqual(expect.arrayContaining(['./doc/index.html', './.disk/info', expect.stringContaining('%3a')]));
 });
 
@@ -51,8 +53,28 @@ describe.each(Object.entries(IMAGES))('%s-shaped media', (_, image) => {
     const [folder, volume] = [await extracted(image), newFat32Volume(64)];
     run('mcopy', ['-s', '-i', volume, ...fs.readdirSync(folder), '::'], { cwd: folder });
     run('fsck.fat', ['-n', volume]);
-    const machine = ['-machine', 'q35', '-m', '256', '-bios', '/usr/share/ovmf/OVMF.fd', '-nic', 'none', '-display', 'none', '-serial', 'stdio'];
-    const stick = ['-device', 'qemu-xhci', '-drive', `if=none,id=stick,format=raw,file=${volume}`, '-device', 'usb-storage,drive=stick'];
+    const machine = [
+      '-machine',
+      'q35',
+      '-m',
+      '256',
+      '-bios',
+      '/usr/share/ovmf/OVMF.fd',
+      '-nic',
+      'none',
+      '-display',
+      'none',
+      '-serial',
+      'stdio',
+    ];
+    const stick = [
+      '-device',
+      'qemu-xhci',
+      '-drive',
+      `if=none,id=stick,format=raw,file=${volume}`,
+      '-device',
+      'usb-storage,drive=stick',
+    ];
     expect(run('timeout', ['180', 'qemu-system-x86_64', ...machine, ...stick])).toContain(BOOT_MARKER);
   });
 
@@ -67,10 +89,17 @@ describe.each(Object.entries(IMAGES))('%s-shaped media', (_, image) => {
     const { run: runJob, io, folder, plan } = await prepareExtraction(image);
     const { path } = plan.files.findLast((file) => file.sizeBytes > 50_000);
     function compareAfterFlip(batch, literals) {
-      if (batch.files.includes(path)) fs.writeFileSync(join(folder, path), fs.readFileSync(join(folder, path)).map((byte, at) => byte ^ (at === 49_999)));
+      if (batch.files.includes(path))
+        fs.writeFileSync(
+          join(folder, path),
+          fs.readFileSync(join(folder, path)).map((byte, at) => byte ^ (at === 49_999)),
+        );
       return io.compare(batch, literals);
     }
-    await expect(runJob({}, { compare: compareAfterFlip })).rejects.toMatchObject({ code: 'read-back-differs', details: { path } });
+    await expect(runJob({}, { compare: compareAfterFlip })).rejects.toMatchObject({
+      code: 'read-back-differs',
+      details: { path },
+    });
   });
 });
 
@@ -83,7 +112,10 @@ test('a mounted FAT32 volume that fills up is left sound and unbootable, and the
       if (!fs.existsSync(ballast)) fs.writeFileSync(ballast, Buffer.alloc(52 * MIB));
       return io.copy(batch, literals);
     }
-    await expect(runJob({}, { copy: copyAfterFilling })).rejects.toMatchObject({ code: 'destination-full', details: { path: expect.any(String) } });
+    await expect(runJob({}, { copy: copyAfterFilling })).rejects.toMatchObject({
+      code: 'destination-full',
+      details: { path: expect.any(String) },
+    });
     expect(fs.readdirSync(join(folder, 'efi/boot'))).toEqual([]);
     fs.rmSync(ballast);
     await runJob();
@@ -92,21 +124,24 @@ test('a mounted FAT32 volume that fills up is left sound and unbootable, and the
   expect(readByMtools(volume)).toEqual(snapshotOf(await extracted(IMAGES.Windows)));
 });
 
-test.each(['kill', 'EIO'])('a job with a split, stopped by %s at each point and continued, gives the same tree', async (how) => {
-  const image = writeFixture('windows', scratchFolder());
-  const prepare = async () => {
-    const job = await prepareExtraction(image, { limits: { maxFileBytes: 12_000, partBytes: 9000 } });
-    // Only the WIM is meant to be too large.
-    job.plan.obstacles.length = 0;
-    return job;
-  };
-  const whole = await prepare();
-  await whole.run();
-  const sliceCount = whole.plan.files.reduce((sum, file) => sum + Math.max(1, file.pieces.length), 0);
-  for (let slices = 0; slices < sliceCount; slices++) {
-    const job = await prepare();
-    await expect(job.run({}, { copy: copyStoppingAfter(job.io, slices, how) })).rejects.toThrow();
-    await job.run();
-    expect(run('diff', ['-r', whole.folder, job.folder])).toBe('');
-  }
-});
+test.each(['kill', 'EIO'])(
+  'a job with a split, stopped by %s at each point and continued, gives the same tree',
+  async (how) => {
+    const image = writeFixture('windows', scratchFolder());
+    const prepare = async () => {
+      const job = await prepareExtraction(image, { limits: { maxFileBytes: 12_000, partBytes: 9000 } });
+      // Only the WIM is meant to be too large.
+      job.plan.obstacles.length = 0;
+      return job;
+    };
+    const whole = await prepare();
+    await whole.run();
+    const sliceCount = whole.plan.files.reduce((sum, file) => sum + Math.max(1, file.pieces.length), 0);
+    for (let slices = 0; slices < sliceCount; slices++) {
+      const job = await prepare();
+      await expect(job.run({}, { copy: copyStoppingAfter(job.io, slices, how) })).rejects.toThrow();
+      await job.run();
+      expect(run('diff', ['-r', whole.folder, job.folder])).toBe('');
+    }
+  },
+);

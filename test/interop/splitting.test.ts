@@ -22,14 +22,21 @@ function expectPartsToBeTheWim(image, folder) {
     expect(run('cat', [join(work, 'split/edition.txt')])).toBe(edition);
     for (const applied of ['whole', 'split']) rmSync(join(work, applied), { recursive: true });
   }
-  return readdirSync(sources).filter((name) => name.startsWith('install')).map((name) => statSync(join(sources, name)).size);
+  return readdirSync(sources)
+    .filter((name) => name.startsWith('install'))
+    .map((name) => statSync(join(sources, name)).size);
 }
 
-const KINDS = ['LZX', 'XPRESS', 'none'].flatMap((compression) => [[`--compress=${compression}`], [`--compress=${compression}`, '--check']]);
+const KINDS = ['LZX', 'XPRESS', 'none'].flatMap((compression) => [
+  [`--compress=${compression}`],
+  [`--compress=${compression}`, '--check'],
+]);
 
 test.each(KINDS.map((options) => [options]))('a WIM captured with %j splits into small parts', async (options) => {
   const image = buildWindowsShaped(join(scratchFolder(), 'image.iso'), 6 * MIB, options, [4, 60, 100]);
-  const { run: extractParts, folder } = await prepareExtraction(image, { limits: { maxFileBytes: 2 * MIB, partBytes: MIB } });
+  const { run: extractParts, folder } = await prepareExtraction(image, {
+    limits: { maxFileBytes: 2 * MIB, partBytes: MIB },
+  });
   await extractParts();
   const sizes = expectPartsToBeTheWim(image, folder);
   expect(sizes.length).toBeGreaterThan(5);

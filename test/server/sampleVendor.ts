@@ -7,7 +7,7 @@ import type { Route } from './respond';
 export const sha256Of = (bytes: Uint8Array | string) => createHash('sha256').update(bytes).digest('hex');
 
 /** A made-up vendor's key, and its two ways of signing. */
-export async function createSigner(options: { date?: Date; keyExpirationTime?: number } = {}) {
+export async function createSigner(options: { date?: Date; type?: 'rsa' | 'ecc'; rsaBits?: number } = {}) {
   const { privateKey, publicKey } = await pgp.generateKey({
     userIDs: { name: 'Sample vendor' },
     format: 'object',

@@ -3,14 +3,14 @@ import { fixtureBytes } from '../fixtures';
 import { range } from '../images/tools';
 import { buildIso, continuation, folder, linkTo, record, ROOT_BLOCK } from './isoBuilder';
 
-const chain = (depth, childrenAt) =>
+const chain = (depth: number, childrenAt: (block: number) => Buffer[]) =>
   buildIso(
     Object.fromEntries(
       range(depth + 1).map((level) => [ROOT_BLOCK + level, level < depth ? childrenAt(ROOT_BLOCK + level + 1) : []]),
     ),
   );
 
-function wimClaiming(resourceAt, length) {
+function wimClaiming(resourceAt: number, length: number) {
   const bytes = fixtureBytes('windows-arm64-upper-case');
   bytes.writeUInt32LE(length, bytes.indexOf('MSWIM') + resourceAt);
   bytes.writeUInt32LE(4000 * MIB, bytes.indexOf(Buffer.from('Install.WIM', 'utf16le').swap16()) - 23);
@@ -24,10 +24,10 @@ function loopingContinuation() {
   return bytes;
 }
 
-const tooComplex = (subject) => ({ code: 'image-too-complex', subject });
+const tooComplex = (subject: string) => ({ code: 'image-too-complex', subject });
 
 /** Each with how to make it, and the refusal that it must get. */
-export const HOSTILE_IMAGES = {
+export const HOSTILE_IMAGES: Record<string, [() => Buffer, object]> = {
   'too many entries': [
     () =>
       buildIso(

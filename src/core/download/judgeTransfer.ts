@@ -32,15 +32,17 @@ function acceptBody(job: DownloadJob, response: Response): DownloadJob | undefin
   const accepted = { ...job, finalUrl: response.url, totalBytes: answered.totalBytes ?? job.totalBytes };
   const start = response.status === 200 ? 0 : contentRangeOf(response).start;
   if (response.bodyOffset === 0 && start === 0) {
-    return { ...accepted, remote: answered, startedOver: showsOtherFile(job, response) ? 'file-changed' : job.startedOver };
+    return {
+      ...accepted,
+      remote: answered,
+      startedOver: showsOtherFile(job, response) ? 'file-changed' : job.startedOver,
+    };
   }
 
   const isInPlace = response.status === 206 && start !== undefined && start === (response.bodyOffset ?? start);
   // A system that resumed by itself before the app saw its first answer has checked the validator itself.
   const known = job.remote ?? (response.bodyOffset === undefined ? answered : undefined);
-  return isInPlace && known && !showsOtherFile(job, response)
-    ? { ...accepted, remote: known }
-    : undefined;
+  return isInPlace && known && !showsOtherFile(job, response) ? { ...accepted, remote: known } : undefined;
 }
 
 function judgeProgress(job: DownloadJob, { phase, failure, response }: TransferStatus): Judgement {

@@ -5,7 +5,7 @@ import type { Reason } from '../problem';
 import { type Journal, MARK, signatureOfPlan } from './journal';
 import type { Plan } from './plan';
 import { type Survey, surveyDestination } from './survey';
-import { type DestinationFs, fileSystemOf, neededBytesFor } from './volume';
+import { type DestinationFs, fileSystemOf, neededBytesFor, withoutBlankSizes } from './volume';
 
 /** One image, its plan, and where it is to go. */
 export interface Extraction {
@@ -33,7 +33,7 @@ export async function checkDestination(
   { io, image, plan, folder }: Extraction,
   journals: readonly Journal[],
 ): Promise<DestinationCheck> {
-  const facts = valueOf(await io.folderFacts(folder));
+  const facts = withoutBlankSizes(valueOf(await io.folderFacts(folder)));
   const key = { destination: facts.identity, plan: await signatureOfPlan(plan, image.sizeBytes) };
   const earlier = journals.find(
     (journal) =>

@@ -14,6 +14,10 @@ const KNOWN_NOT_FAT = /^(t?exfat|t?ntfs3?|ext[234]|f2fs|btrfs|xfs|zfs|apfs|hfs(p
 const DARWIN_FAT32_SUBTYPE = 2;
 const LARGEST_USUAL_CLUSTER = 32 * KIB;
 
+/** A mount that keeps no count of its blocks answers with zeros, and is not full. */
+export const withoutBlankSizes = (facts: FolderFacts): FolderFacts =>
+  facts.totalBytes === 0 ? { ...facts, totalBytes: undefined, freeBytes: undefined, clusterBytes: undefined } : facts;
+
 export function fileSystemOf({
   fileSystem = '',
   fileSystemSubtype,

@@ -40,13 +40,23 @@ export const DownloadScreen = observer(function DownloadScreen() {
     <Screen
       title="التنزيل"
       step="image"
-      aside={hasFailed && !job.error?.startsWith('storage') && <FreshLink />}
+      aside={
+        <>
+          {hasFailed && !job.error?.startsWith('storage') && <FreshLink />}
+          {!hasFailed && (
+            <Text color="faint" isCentered>
+              {isRunning ? 'يمكنك مغادرة التطبيق، فالتنزيل يستمر في الخلفية.' : 'ما نُزّل محفوظ، حتى إن أغلقت التطبيق.'}
+            </Text>
+          )}
+          <Button kind="danger" label="ألغِ التنزيل" onPress={() => download.cancel()} />
+        </>
+      }
       action={
         isRunning ? (
           <Button kind="main" icon="pause" label="أوقف مؤقتًا" onPress={() => download.pause()} />
         ) : (
           <Button
-            kind="main"
+            kind={job.error === 'link-expired' ? 'plain' : 'main'}
             icon={hasFailed ? 'retry' : 'download'}
             label={hasFailed ? 'أعد المحاولة' : 'استأنف'}
             onPress={() => download.resume()}
@@ -73,12 +83,6 @@ export const DownloadScreen = observer(function DownloadScreen() {
           {...pace}
         />
       </Page>
-      {isRunning && (
-        <Text color="faint" isCentered>
-          يمكنك مغادرة التطبيق، فالتنزيل يستمر في الخلفية.
-        </Text>
-      )}
-      <Button kind="danger" label="ألغِ التنزيل" onPress={() => download.cancel()} />
     </Screen>
   );
 });

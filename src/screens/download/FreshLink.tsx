@@ -32,6 +32,7 @@ export const FreshLink = observer(function FreshLink() {
         onChangeText={setText}
       />
       <Button
+        kind="main"
         icon="link"
         label="أكمل من هذا الرابط"
         isDisabled={text.trim() === ''}

@@ -6,7 +6,8 @@ import { Text } from '../../ui/Text';
 import { ltr } from '../../ui/arabic/bidi';
 import { describeProblem } from '../../ui/arabic/problems';
 import { MATCHED_WITH, UNCHECKED_BECAUSE } from '../../ui/arabic/verdicts';
-import { ExtractButton, NextAction } from '../image/ImageActions';
+import { NextAction } from '../image/ImageActions';
+import { PasteButton } from '../shared/PasteField';
 import { type ImageProps, withImage } from '../shared/withImage';
 import { goHome } from '../shell/navigation';
 import { Screen } from '../shell/Screen';
@@ -70,7 +71,7 @@ export const FingerprintScreen = withImage(function FingerprintScreen({ image })
     if (isFetchNext && !image.problem) return <FetchButton image={image} kind="main" />;
     if (image.nextStep !== 'compare') return <NextAction image={image} />;
     if (isMatch) return <Button kind="main" icon="check" label="تم" onPress={goHome} />;
-    return image.inspection?.supported && <ExtractButton image={image} />;
+    return <PasteButton kind="main" label="الصق بصمة الناشر" onPaste={(text) => image.fingerprint.paste(text)} />;
   }
 
   return (

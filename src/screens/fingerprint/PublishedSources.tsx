@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { findEntry } from '../../core/catalog/sourceEntry';
 import { Button } from '../../ui/Button';
-import { ProblemCallout } from '../../ui/Callout';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
 import { ltr } from '../../ui/arabic/bidi';

@@ -16,7 +16,7 @@ function CompareButton({ image, kind }: ImageProps & Kind) {
   return <Button kind={kind} icon="fingerprint" label="قارن البصمة" onPress={compare} />;
 }
 
-export const ExtractButton = observer(function ExtractButton({ image, kind }: ImageProps & Kind) {
+const ExtractButton = observer(function ExtractButton({ image, kind }: ImageProps & Kind) {
   const { extraction } = useStores();
   const path = extraction.job?.state === 'running' ? '/extraction' : `/image/${image.id}/preflight`;
   return (
@@ -30,7 +30,7 @@ export const ExtractButton = observer(function ExtractButton({ image, kind }: Im
   );
 });
 
-export const SaveButton = observer(function SaveButton({ image, kind }: ImageProps & Kind) {
+const SaveButton = observer(function SaveButton({ image, kind }: ImageProps & Kind) {
   return (
     <Button
       kind={kind}

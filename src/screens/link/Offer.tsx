@@ -23,8 +23,7 @@ const TRUST = {
   bad: 'توقيعها غير صحيح',
 };
 
-export const resultKeyOf = ({ attempt }: OfferStore) =>
-  attempt?.offer?.url ?? (attempt?.from === 'library' ? attempt.problem?.code : undefined);
+export const resultKeyOf = ({ attempt }: OfferStore) => attempt?.offer?.url ?? attempt?.problem?.code;
 
 export const LinkField = observer(function LinkField({ offers }: Props) {
   return (
@@ -33,7 +32,7 @@ export const LinkField = observer(function LinkField({ offers }: Props) {
       placeholder="https://"
       inputMode="url"
       value={offers.linkText}
-      problem={offers.attempt?.from === 'link' ? offers.attempt.problem : undefined}
+      hasError={offers.linkText !== '' && offers.attempt?.problem !== undefined}
       onChangeText={(text) => offers.setLinkText(text)}
       onSubmitEditing={() => void offers.checkLink()}
     />
@@ -56,8 +55,8 @@ function StorageCallout({ warning }: { warning: StorageWarning }) {
 }
 
 export const OfferResult = observer(function OfferResult({ offers }: Props) {
-  const { from, offer, problem, storageWarning } = offers.attempt ?? {};
-  if (!offer) return from === 'library' && <ProblemCallout reason={problem} />;
+  const { offer, problem, storageWarning } = offers.attempt ?? {};
+  if (!offer) return <ProblemCallout reason={problem} />;
   return (
     <>
       <Page isRuled title="جاهز للتنزيل">

@@ -2,6 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { Button } from '../../ui/Button';
+import { Checkbox } from '../../ui/Checkbox';
+import { Fill, Row } from '../../ui/layout';
 import { TextList } from '../../ui/TextList';
 import { LinkRow, Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
@@ -45,30 +47,41 @@ const Details = observer(function Details({ preflight }: PreflightProps) {
 const Actions = observer(function Actions({ preflight }: PreflightProps) {
   const { extraction } = useStores();
   const { check, isChecking, isDrivePrepared, canStart } = preflight;
-  const needsDestination = !check || check.blockers.length > 0;
+  const needsDestination = !isDrivePrepared || !check || check.blockers.length > 0;
 
   async function start() {
     if (await extraction.start()) openFromHome('/extraction');
   }
 
+  const startButton = (
+    <Button
+      kind={needsDestination ? 'plain' : 'main'}
+      label={check?.hasPartialCopy ? 'أكمل الاستخراج' : 'ابدأ الاستخراج'}
+      isDisabled={!canStart || extraction.work !== undefined}
+      isBusy={isChecking && !needsDestination}
+      onPress={start}
+    />
+  );
+  if (!needsDestination) return startButton;
   return (
     <>
-      {needsDestination && (
-        <Button
-          kind="main"
-          label="اختر الوجهة"
-          isDisabled={!isDrivePrepared}
-          isBusy={isChecking}
-          onPress={() => preflight.chooseFolder()}
-        />
-      )}
-      <Button
-        kind={needsDestination ? 'plain' : 'main'}
-        label={check?.hasPartialCopy ? 'أكمل الاستخراج' : 'ابدأ الاستخراج'}
-        isDisabled={!canStart || extraction.work !== undefined}
-        isBusy={isChecking && !needsDestination}
-        onPress={start}
+      <Checkbox
+        label="جهّزت الفلاشة"
+        isChecked={isDrivePrepared}
+        onChange={(isTicked) => preflight.choose({ isDrivePrepared: isTicked })}
       />
+      <Row gap="s">
+        <Fill>
+          <Button
+            kind="main"
+            label="اختر الوجهة"
+            isDisabled={!isDrivePrepared}
+            isBusy={isChecking}
+            onPress={() => preflight.chooseFolder()}
+          />
+        </Fill>
+        <Fill>{startButton}</Fill>
+      </Row>
     </>
   );
 });

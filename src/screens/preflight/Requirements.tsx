@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import type { ProblemCode } from '../../core/problem';
-import { Checkbox } from '../../ui/Checkbox';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
@@ -52,11 +51,7 @@ export const Requirements = observer(function Requirements({ preflight }: Prefli
           state={stateOf(planned, false, 'large-wim', 'file-too-large', 'name-not-allowed', 'name-collision')}
         />
       </Stack>
-      <Checkbox
-        label="جهّزت الفلاشة"
-        isChecked={preflight.isDrivePrepared}
-        onChange={(isDrivePrepared) => preflight.choose({ isDrivePrepared })}
-      />
+
       <Button icon="guide" label="كيف أجهّز الفلاشة؟" onPress={() => open('/guide')} />
     </Page>
   );

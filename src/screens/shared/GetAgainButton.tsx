@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { findEntry } from '../../core/catalog/sourceEntry';
 import { Button } from '../../ui/Button';
 import { usePickImage } from '../pick/usePickImage';
@@ -6,7 +7,7 @@ import { useStores } from '../shell/stores';
 import type { ImageProps } from './withImage';
 
 /** The way on from an image that is gone, damaged or not the vendor's. A download starts again from nothing. */
-export function GetAgainButton({ image }: ImageProps) {
+export const GetAgainButton = observer(function GetAgainButton({ image }: ImageProps) {
   const stores = useStores();
   const pickImage = usePickImage();
   const { origin, sourceId, url } = image.record;
@@ -26,4 +27,4 @@ export function GetAgainButton({ image }: ImageProps) {
     openFromHome(entry ? `/library/${entry.id}` : '/link');
   }
   return <Button kind="main" icon="download" label="نزّل من جديد" onPress={downloadAgain} />;
-}
+});

@@ -1,6 +1,6 @@
 import { Keyboard, type TextInputProps } from 'react-native';
 import type { Reason } from '../../core/problem';
-import { Button } from '../../ui/Button';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { ProblemCallout } from '../../ui/Callout';
 import { Field } from '../../ui/Field';
 import { Row, Stack } from '../../ui/layout';
@@ -10,21 +10,29 @@ import { useStores } from '../shell/stores';
 interface Props extends TextInputProps {
   label: string;
   problem?: Reason;
+  hasError?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function PasteField({ label, problem, ...input }: Props) {
+export function PasteButton({
+  onPaste,
+  ...button
+}: Pick<ButtonProps, 'kind' | 'label'> & { onPaste: (text: string) => void }) {
   const { readClipboard } = useStores();
   async function paste() {
     const text = await readClipboard();
     Keyboard.dismiss();
-    if (text) input.onChangeText(text);
+    if (text) onPaste(text);
   }
+  return <Button {...button} icon="paste" onPress={paste} />;
+}
+
+export function PasteField({ label, problem, ...input }: Props) {
   return (
     <Stack gap="s">
       <Row wraps style={{ justifyContent: 'space-between' }}>
         <Text variant="strong">{label}</Text>
-        <Button kind="quiet" icon="paste" label="الصق" onPress={paste} />
+        <PasteButton kind="quiet" label="الصق" onPaste={input.onChangeText} />
       </Row>
       <Field
         isCode

@@ -37,12 +37,12 @@ export function Cover({ title, step, motto, corner }: CoverProps) {
               level={1}
               variant={isHome ? 'display' : 'title'}
               color={isHome ? 'foil' : 'onCover'}
-              numberOfLines={2}
+              numberOfLines={2} maxFontSizeMultiplier={1.4}
             >
               {title}
             </Heading>
             {isHome && (
-              <Text color="onCover" numberOfLines={2}>
+              <Text color="onCover" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                 {motto}
               </Text>
             )}

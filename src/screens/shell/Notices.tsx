@@ -16,6 +16,7 @@ const NOTICES: Record<Exclude<Notice['kind'], 'problem'>, string> = {
   'copy-removed': 'حُذفت النسخة الناقصة',
   'copy-saved': 'حُفظت الصورة في الملفات',
   copied: 'نُسخت البصمة',
+  'clipboard-empty': 'لم تنسخ نصًا بعد. انسخه ثم عُد والصقه',
   'left-screen': 'أبقِ التطبيق ظاهرًا حتى ينتهي عمله',
 };
 const SHOWN_MS = { least: 2500, perCharacter: 70 };

@@ -8,6 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import serveFiles from 'serve-handler';
 import { startBridge } from '../../../dev/computer/bridge';
 import { createComputer } from '../../../dev/computer/computer';
+import type { ImageIo } from '../../../src/core/ports/imageIo';
 import { SITE_FOLDER } from './buildSite';
 
 export const PHONE = {
@@ -18,14 +19,28 @@ export const PHONE = {
 
 export type Site = Awaited<ReturnType<typeof startSite>>;
 
+type Stage = 'hashing' | 'loaders' | 'read-back';
+
+/** Returns a way to make the work wait at one stage, or at none, so that a screen can be seen at work. */
+function makeHoldable(io: ImageIo) {
+  const real = { ...io };
+  const cancelled = new Set<string>();
+  let held: Stage | undefined;
+  async function pass(stage: Stage | false, { taskId }: { taskId: string }) {
+    while (held === stage && !cancelled.has(taskId)) await sleep(10);
+  }
+  io.cancel = (taskId) => real.cancel(taskId).then(() => void cancelled.add(taskId));
+  io.hash = (call) => pass('hashing', call).then(() => real.hash(call));
+  io.copy = (call, literals) =>
+    pass(call.files.some((path) => path.endsWith('.efi')) && 'loaders', call).then(() => real.copy(call, literals));
+  io.compare = (call, literals) => pass('read-back', call).then(() => real.compare(call, literals));
+  return (stage: Stage | undefined) => void (held = stage);
+}
+
 /** The built dev entry with a stand-in phone of its own. */
 export async function startSite() {
   const home = realpathSync(mkdtempSync(join(tmpdir(), 'image-checker-site-')));
-  let stepsAllowed = Infinity;
-  const computer = await createComputer(home, async (task) => {
-    while (stepsAllowed <= 0 && !task.isCancelled) await sleep(10);
-    stepsAllowed--;
-  });
+  const computer = await createComputer(home);
 
   const requested: string[] = [];
   const { fetcher } = computer.services;
@@ -51,10 +66,7 @@ export async function startSite() {
     home,
     /** Every address that the app has asked the phone for. */
     requested,
-    /** Lets hashing and copying run this many more steps and then wait, so that a screen can be seen at work. */
-    allowSteps(count: number) {
-      stepsAllowed = count;
-    },
+    holdAt: makeHoldable(computer.services.io),
     async close() {
       bridge.close();
       pages.close().closeAllConnections();

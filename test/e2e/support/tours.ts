@@ -40,12 +40,12 @@ const windowsFromLink: Tour = async (app, stop) => {
 
 const windowsToDrive: Tour = async (app, stop) => {
   await app.pickImage(app.sample('windows'));
-  app.site.allowSteps(0);
+  app.site.holdAt('hashing');
   await app.tap('قارن البصمة');
   await stop('fingerprint-hashing');
   await app.type('بصمة الناشر', `Arabic 64-bit\t${app.sha256Of(app.sample('windows')).toUpperCase()}`);
   await stop('fingerprint-awaiting');
-  app.site.allowSteps(2);
+  app.site.holdAt('loaders');
   await app.heading('مطابق').waitFor();
   await stop('fingerprint-match');
   await app.openPreflight();
@@ -53,7 +53,7 @@ const windowsToDrive: Tour = async (app, stop) => {
   await app.chooseDestination();
   await stop('preflight-ready');
   await app.tap('ابدأ الاستخراج');
-  await app.see(/^الملفات: /);
+  await app.see('الملفات: ١٩');
   await stop('extraction-copying');
   await app.tap('ألغِ الاستخراج');
   await app.see('أُلغي الاستخراج');
@@ -64,7 +64,7 @@ const windowsToDrive: Tour = async (app, stop) => {
   await app.tap(/^أكمل/);
   await app.see('نسخة ناقصة');
   await stop('preflight-partial');
-  app.site.allowSteps(Infinity);
+  app.site.holdAt(undefined);
   await app.tap('أكمل الاستخراج');
   await app.see('اكتمل الاستخراج');
   await stop('extraction-done');
@@ -85,12 +85,12 @@ const kaliFromLibrary: Tour = async (app, stop) => {
   await stop('image-kali');
   await app.tap('قارن البصمة');
   await stop('fingerprint-signed');
-  app.site.allowSteps(2);
+  app.site.holdAt('read-back');
   await app.startExtraction();
   await app.see('جارٍ مراجعة النسخة');
   await stop('extraction-verifying');
   appendFileSync(`${app.drive()}/md5sum.txt`, '!');
-  app.site.allowSteps(Infinity);
+  app.site.holdAt(undefined);
   await app.see('النسخة لا تطابق الصورة');
   await stop('extraction-failed');
   await app.tap('رجوع');

@@ -9,8 +9,8 @@ import type { Task } from './task';
 export interface ReadOptions {
   /** Makes every read come back short, as a provider's may. */
   maxReadBytes?: number;
-  /** Lets a test or the dev entry slow the work down. */
-  beforeStep?: (task: Task) => Promise<void>;
+  /** Lets the dev entry slow the work down. */
+  beforeStep?: () => Promise<void>;
 }
 
 export class ImageReader {
@@ -40,7 +40,7 @@ export class ImageReader {
 
       let bytes = await load(0);
       for (const [index, step] of steps.entries()) {
-        await this.options.beforeStep?.(task);
+        await this.options.beforeStep?.();
         task.throwIfCancelled();
         const current = bytes ?? new Uint8Array();
         const using = use(step, current);

@@ -36,7 +36,7 @@ test.each([
   [{ fileSystem: 'exfat' }, 'other', ['destination-not-fat32'], false],
   [{ isVolumeRoot: false }, 'fat32', ['destination-not-root'], false],
   [{ isReadOnly: true }, 'fat32', ['destination-read-only'], false],
-  [{ fileSystem: 'fuseblk' }, 'unknown', [], true],
+  [{ fileSystem: 'fuseblk', totalBytes: 0, freeBytes: 0, clusterBytes: 0 }, 'unknown', [], true],
   [
     { fileSystem: undefined, isRemovable: undefined, isVolumeRoot: undefined, freeBytes: undefined },
     'unknown',

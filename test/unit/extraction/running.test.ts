@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findExtentsInOrder, stepsOf } from '../../../src/core/extraction/batches';
 import { MIB } from '../../../src/core/limits';

@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string, include: string[], timeout: number) => ({
+const project = (name, include, timeout) => ({
   test: { name, include, testTimeout: timeout, hookTimeout: timeout },
 });
 
