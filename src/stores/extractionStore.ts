@@ -85,6 +85,11 @@ export class ExtractionStore {
     return true;
   }
 
+  /** Takes an ended job off Home. Its journal stays, so the copy can still be continued or removed. */
+  dismiss(): void {
+    if (this.job?.state !== 'running') this.context.saved.note('extraction', undefined);
+  }
+
   async removePartialCopy(): Promise<void> {
     const { preflight } = this;
     const { messages, saved } = this.context;

@@ -10,6 +10,8 @@ interface Props {
 }
 
 const GROUP = 8;
+/** Android takes a text's direction from its first letter, and a first group may have only digits. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
 
 export function HashView({ label, sha256, other = sha256 }: Props) {
   const colors = useColors();
@@ -29,7 +31,8 @@ export function HashView({ label, sha256, other = sha256 }: Props) {
         {label}
       </Text>
       <View style={[styles.frame, { backgroundColor: colors.ground }]}>
-        <Text variant="mono" selectable isCentered style={styles.digits}>
+        <Text variant="mono" isCentered style={styles.digits}>
+          {LEFT_TO_RIGHT_MARK}
           {runs.map(({ text, differs }, index) =>
             differs ? (
               <NativeText key={index} testID="differing-digits" style={marked}>

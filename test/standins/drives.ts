@@ -1,4 +1,4 @@
-import { mkdirSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { basename, join, sep } from 'node:path';
 import type { FolderFacts, ImageIo } from '../../src/core/ports/imageIo';
 import { pathOf } from './nodeImageIo';
@@ -14,9 +14,11 @@ const VOLUMES: Record<string, Partial<FolderFacts>> = {
 /** USB drives that are really folders of this computer. */
 export class StandInDrives {
   readonly paths: string[];
-  private isPlugged = true;
+  private isPlugged: boolean;
 
   constructor(private readonly folder: string) {
+    this.isPlugged = !existsSync(`${folder}-unplugged`);
+    this.setPlugged(true);
     this.paths = Object.keys(VOLUMES).map((name) => join(folder, name));
     for (const path of this.paths) mkdirSync(path, { recursive: true });
   }

@@ -57,7 +57,9 @@ export function judgeTransfer(earlier: DownloadJob, status: TransferStatus): Jud
   const { response, receivedBytes } = status;
   const job = { ...earlier, receivedBytes, resumeData: status.resumeToken };
   if (!response) return judgeProgress(job, status);
-  if (receivedBytes < earlier.receivedBytes) job.startedOver ??= 'cannot-resume';
+  // iOS drops its partial file by itself when a resume is refused or answered from the start.
+  const isFromStart = receivedBytes === 0 || response.bodyOffset === 0;
+  if (isFromStart && receivedBytes < earlier.receivedBytes) job.startedOver ??= 'cannot-resume';
   if (!response.url.startsWith('https://')) return halt(withoutKeptBytes(job), 'redirect-not-https');
 
   try {

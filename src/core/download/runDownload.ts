@@ -81,7 +81,7 @@ class DownloadRun {
       if (this.redirects > NETWORK_LIMITS.redirects) throw new Problem('too-many-redirects');
       if (judgement.next === 'follow') url = judgement.url;
       if (judgement.next === 'halt') url = this.addressToRetry(judgement.problem, this.job.receivedBytes > keptBytes);
-      if (judgement.next === 'start-over') this.countFreshStart();
+      if (judgement.next === 'start-over') await this.countFreshStart();
     }
   }
 
@@ -96,15 +96,17 @@ class DownloadRun {
   }
 
   /** A server that neither resumes nor holds a connection would otherwise be asked for ever. */
-  private countFreshStart(): void {
-    if (++this.freshStarts > MAX_FRESH_STARTS) throw new Problem('network-lost');
+  private async countFreshStart(): Promise<void> {
+    if (++this.freshStarts <= MAX_FRESH_STARTS) return;
+    await this.ports.fetcher.pause();
+    throw new Problem('network-lost');
   }
 
   private async startTransfer(url: string): Promise<void> {
     if (this.control.signal?.aborted) throw new Problem('cancelled');
     const validator = this.job.resumeData && this.job.remote && validatorFor(this.job.remote, url);
     if (!validator && this.job.receivedBytes > 0) {
-      this.countFreshStart();
+      await this.countFreshStart();
       this.job = withoutKeptBytes(this.job, 'cannot-resume');
     }
     this.control.save(this.job);

@@ -64,7 +64,8 @@ export function readChecksums(pasted: string): ChecksumLine[] {
   if (found.length > 0) return found;
 
   const broken = OTHER_ALGORITHM.test(text) ? [] : findBrokenHashes(text);
-  const joined = broken.filter((hash) => hash.length === SHA256_DIGITS && !text.toLowerCase().includes(hash));
+  const whole = new Set(text.toLowerCase().match(HEX_WORD));
+  const joined = broken.filter((hash) => hash.length === SHA256_DIGITS && !whole.has(hash));
   if (joined.length > 0) return joined.map((sha256) => ({ sha256, context: '' }));
   hasOtherAlgorithm ||= broken.some((hash) => OTHER_DIGITS.includes(hash.length));
   throw new Problem(hasOtherAlgorithm ? 'other-algorithm' : 'not-a-fingerprint');

@@ -14,7 +14,8 @@ function imageCode({ errno }: IoFailure): ProblemCode {
 
 function destinationCode({ errno, operation }: IoFailure): ProblemCode {
   if (GONE.includes(errno)) return 'destination-unavailable';
-  if (DENIED.includes(errno)) return 'destination-access-lost';
+  // Access is decided when a file is opened. Some drivers answer any failed write with EPERM.
+  if (DENIED.includes(errno) && operation !== 'write') return 'destination-access-lost';
   if (isDiskFull(errno)) return 'destination-full';
   if (errno === 'EROFS') return 'destination-read-only';
   if (errno === 'EEXIST' || errno === 'ENOTEMPTY') return 'destination-not-empty';

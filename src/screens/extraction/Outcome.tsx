@@ -97,6 +97,7 @@ export const Stopped = observer(function Stopped({ job }: Props) {
         <>
           <Counts job={job} />
           <FilesLink />
+          <Button kind="quiet" icon="close" label="أخفِه من الصفحة الأولى" onPress={() => extraction.dismiss()} />
         </>
       }
     >

@@ -55,7 +55,8 @@ const SourceList = memo(function SourceList({ query }: { query: string }) {
   const entries = useMemo(() => searchEntries(catalog.entries, query), [catalog, query]);
   return (
     <FlashList
-      data={entries}
+      // The list lays out its first rows in one go, so it starts with one.
+      data={useDeferredValue(entries, entries.slice(0, 1))}
       numColumns={useIsWide() ? 2 : 1}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => <SourceRow entry={item} />}

@@ -37,7 +37,8 @@ export function Cover({ title, step, motto, corner }: CoverProps) {
               level={1}
               variant={isHome ? 'display' : 'title'}
               color={isHome ? 'foil' : 'onCover'}
-              numberOfLines={2} maxFontSizeMultiplier={1.4}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
             >
               {title}
             </Heading>

@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Stack } from '../../ui/layout';
@@ -11,6 +11,11 @@ interface FrameProps extends CoverProps {
   children: ReactNode;
 }
 
+/** Draws its content just after what surrounds it, in slices, so that opening a screen never holds the thread. */
+function Deferred({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}
+
 /** The cover and the main action, around content that scrolls by itself. */
 export function Frame({ action, children, ...cover }: FrameProps) {
   const colors = useColors();
@@ -18,7 +23,9 @@ export function Frame({ action, children, ...cover }: FrameProps) {
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.ground }]}>
       <Cover {...cover} />
       <SafeAreaView role="main" edges={action ? ['left', 'right'] : ['left', 'right', 'bottom']} style={styles.fill}>
-        <View style={[styles.fill, styles.bounded]}>{children}</View>
+        <View style={[styles.fill, styles.bounded]}>
+          <Deferred>{children}</Deferred>
+        </View>
         {action && (
           <SafeAreaView
             edges={['bottom']}
