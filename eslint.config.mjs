@@ -38,6 +38,10 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/namespace': 'off',
+      'import/order': [
+        'error',
+        { groups: ['builtin', 'external', 'parent', 'sibling'], alphabetize: { order: 'asc', caseInsensitive: true } },
+      ],
       'no-unused-expressions': 'error',
     },
   },

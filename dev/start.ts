@@ -19,7 +19,10 @@ async function main(): Promise<void> {
   mkdirSync('dev/public', { recursive: true });
   writeFileSync(BRIDGE_FILE, JSON.stringify({ url: bridge.url }), { mode: 0o600 });
 
-  const expo = spawnExpo(['start', 'dev', '--localhost', '--port', String(port)]);
+  // Metro cannot serve a lazy bundle from outside its root, which here is `dev`.
+  const expo = spawnExpo(['start', 'dev', '--localhost', '--port', String(port)], {
+    env: { NODE_ENV: 'development', EXPO_NO_METRO_LAZY: '1' },
+  });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) process.on(signal, () => expo.kill());
   expo.on('exit', (code) => {
     rmSync(BRIDGE_FILE, { force: true });

@@ -1,5 +1,5 @@
-import { constants, copyFile, readdir, stat } from 'node:fs/promises';
 import { mkdirSync } from 'node:fs';
+import { constants, copyFile, readdir, stat } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { basename, dirname, join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';

@@ -1,8 +1,8 @@
+import { reaction } from 'mobx';
 import { bundledCatalog } from '../../src/core/catalog/bundledCatalog';
 import type { Ports } from '../../src/core/ports';
 import type { Place } from '../../src/core/ports/imageIo';
 import { assign, makeStore } from '../../src/stores/observable';
-import { autorun } from 'mobx';
 import type { Conditions } from '../protocol';
 import { connect, type Desk } from './bridgeClient';
 
@@ -85,8 +85,9 @@ export async function createStandIns(): Promise<{ phone: StandInPhone; ports: Po
       writeClipboard: (text) => navigator.clipboard.writeText(text),
       setKeepAwake: () => Promise.resolve(),
       askToNotify: () => Promise.resolve(),
-      watchOnScreen: (listener) => void autorun(() => listener(!phone.isInBackground)),
-      watchOnline: (listener) => void autorun(() => listener(!phone.conditions.isAirplaneMode)),
+      watchOnScreen: (listener) => void reaction(() => !phone.isInBackground, listener, { fireImmediately: true }),
+      watchOnline: (listener) =>
+        void reaction(() => !phone.conditions.isAirplaneMode, listener, { fireImmediately: true }),
     },
   };
   return { phone, ports };

@@ -1,5 +1,4 @@
 // Bundles `probe` in memory and runs it. Loading its files one by one would take longer than most of its commands.
-const { join } = require('node:path');
 const { compileFunction } = require('node:vm');
 const { build } = require('esbuild');
 
@@ -7,7 +6,7 @@ const { build } = require('esbuild');
 process.env.UV_THREADPOOL_SIZE = '32';
 
 build({
-  entryPoints: [join(__dirname, 'main.ts')],
+  entryPoints: [require.resolve('./main.ts')],
   bundle: true,
   platform: 'node',
   format: 'iife',

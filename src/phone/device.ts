@@ -11,7 +11,8 @@ const FIRST_ANDROID_THAT_ASKS = 33;
 
 export const device: Device = {
   ...pickers,
-  share: ({ uri }) => shareAsync(uri, { mimeType: 'application/octet-stream', UTI: 'public.disk-image' }),
+  // No type is given: iOS would add that type's extension to the name.
+  share: ({ uri }) => shareAsync(uri),
   openPage: async (url) => void (await Linking.openURL(url)),
   readClipboard: () => Clipboard.getStringAsync(),
   writeClipboard: async (text) => void (await Clipboard.setStringAsync(text)),

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Reason } from '../core/problem';
+import { describeProblem } from './arabic/problems';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { describeProblem } from './arabic/problems';
 import { RADIUS, SPACE, type Tone, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 

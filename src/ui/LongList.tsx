@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ltr } from './arabic/bidi';
 import { Icon } from './Icon';
 import { Fill, Row } from './layout';
 import { Text } from './Text';
-import { ltr } from './arabic/bidi';
 import { SPACE, useColors } from './theme';
 
 /** FlashList lays out every item that it is given, so it is given more only as the reader gets near them. */

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { duration, percent, size } from './arabic/numbers';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { duration, percent, size } from './arabic/numbers';
 import { SPACE, useColors } from './theme';
 
 interface Amount {

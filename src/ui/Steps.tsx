@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { number } from './arabic/numbers';
 import { Row } from './layout';
 import { Text } from './Text';
-import { number } from './arabic/numbers';
 import { SPACE, useColors } from './theme';
 
 const STEPS = { image: 'الصورة', inspection: 'الفحص', fingerprint: 'البصمة', extraction: 'الاستخراج' };

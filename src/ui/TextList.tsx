@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { number } from './arabic/numbers';
 import { Fill, Row, Stack } from './layout';
 import { Text } from './Text';
-import { number } from './arabic/numbers';
 
 export function TextList({ items, isNumbered }: { items: readonly string[]; isNumbered?: boolean }) {
   return (

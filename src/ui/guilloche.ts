@@ -1,9 +1,14 @@
-const POINTS_PER_PETAL = 10;
+interface Weave {
+  petals: number;
+  strands: number;
+  /** The radius of the clear middle. */
+  inner: number;
+}
 
 /** The woven ring of a banknote or a passport, as an SVG path in a square from -50 to 50. */
-export function rosettePath({ petals, strands, inner }: { petals: number; strands: number; inner: number }): string {
+export function rosettePath({ petals, strands, inner }: Weave, pointsPerPetal = 10): string {
   const middle = (49 + inner) / 2;
-  const points = petals * POINTS_PER_PETAL;
+  const points = petals * pointsPerPetal;
   let path = '';
   for (let strand = 0; strand < strands; strand++) {
     for (let point = 0; point < points; point++) {

@@ -146,6 +146,25 @@ test('a file that moved can be picked again', async ({ app }) => {
   await app.see('Windows 11 Pro');
 });
 
+test('a change to dark loses nothing that was typed', async ({ app, page }) => {
+  await app.tap(/^المكتبة/);
+  await app.type('ابحث في المكتبة', 'كالي');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByRole('searchbox')).toHaveCSS('background-color', 'rgb(28, 28, 36)');
+  await expect(page.getByRole('searchbox')).toHaveValue('كالي');
+});
+
+test('a cancelled download, and an address that leads nowhere, both lead home', async ({ app, page }) => {
+  await app.startDownload(`${app.site.server.origin}/slow/Windows.iso`);
+  for (const name of ['ألغِ التنزيل', 'ألغِ واحذف']) await app.tap(name);
+  await app.see('لا يوجد تنزيل بعد');
+  expect(await app.site.services.storage.list()).toEqual([]);
+  for (const path of ['/image/gone/preflight', '/nowhere']) {
+    await page.goto(app.site.url + path);
+    await app.see('لا يوجد تنزيل بعد');
+  }
+});
+
 test.describe('on a device set to English', () => {
   test.use({ locale: 'en-US' });
 

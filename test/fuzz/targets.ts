@@ -1,7 +1,7 @@
 /** Each target makes one input from a seed and runs a reader on it. It throws unless that ends in a result or a code. */
 import { readFileSync } from 'node:fs';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { fileNameOf } from '../../src/core/download/fileName';
 import { parseLink } from '../../src/core/download/link';
 import { planExtraction } from '../../src/core/extraction/plan';
@@ -26,7 +26,7 @@ export function randomFrom(seed: number) {
   return { below, pick: <Item>(items: readonly Item[]) => items[below(items.length)] as Item };
 }
 
-export type Random = ReturnType<typeof randomFrom>;
+type Random = ReturnType<typeof randomFrom>;
 type Target = (random: Random) => Promise<string> | string;
 
 /** Small enough that the fixtures' WIMs have to be split. */
@@ -156,7 +156,7 @@ const IMAGES: FixtureName[] = [
   ...(['rock-ridge-deep-and-long', 'fat12-volume', 'mbr-fat16', 'gpt-fat32'] as const),
 ];
 
-export async function loadTargets(): Promise<[name: string, target: Target][]> {
+async function loadTargets(): Promise<[name: string, target: Target][]> {
   const hash = '0123456789abcdef'.repeat(4);
   const saved = Object.values(JSON.parse(readFileSync('test/fixtures/saved-state-v1.json', 'utf8')) as object);
   return [

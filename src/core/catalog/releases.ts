@@ -4,7 +4,7 @@ import type { SpecifiedKali } from '../image/inspection';
 import { possibleOriginalNames } from '../text';
 import type { ListSource, SourceCatalog, SourceEntry } from './sourceEntry';
 
-export const versionIn = ({ fileNamePattern }: SourceEntry, fileName: string) =>
+const versionIn = ({ fileNamePattern }: SourceEntry, fileName: string) =>
   fileNamePattern === undefined ? undefined : new RegExp(fileNamePattern).exec(fileName)?.[1];
 
 /** The name under which the vendor publishes this file; undefined if it is none of this entry's images. */

@@ -19,7 +19,7 @@ const ListSourceSchema = v.strictObject({
   ]),
 });
 
-export const SourceEntrySchema = v.strictObject({
+const SourceEntrySchema = v.strictObject({
   id: Id,
   name: Text,
   vendor: Text,

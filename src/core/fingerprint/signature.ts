@@ -36,7 +36,7 @@ const unchecked = (cause: UncheckedCause): Trust => ({ result: 'unchecked', caus
 const orUndefined = <Value>(reading: Promise<Value>) => reading.catch(() => undefined);
 
 /** A vendor's address may serve one key or a ring, armored in one block or several, or binary. */
-export async function readPublicKeys(pgp: typeof OpenPgp, bytes: Uint8Array): Promise<OpenPgp.Key[]> {
+async function readPublicKeys(pgp: typeof OpenPgp, bytes: Uint8Array): Promise<OpenPgp.Key[]> {
   const blocks = utf8(bytes).split(KEY_START).slice(1);
   const rings =
     blocks.length > 0

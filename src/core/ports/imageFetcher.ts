@@ -4,7 +4,7 @@
  */
 
 /** Names are in lower case. */
-export type HttpHeaders = Partial<Record<string, string>>;
+type HttpHeaders = Partial<Record<string, string>>;
 
 export interface HttpResponse {
   status: number;
@@ -28,8 +28,7 @@ export interface HttpRequest {
   maxBodyBytes: number;
 }
 
-export type HttpOutcome =
-  { response: HttpResponse; body: Uint8Array; failure?: undefined } | { failure: NetworkFailure };
+type HttpOutcome = { response: HttpResponse; body: Uint8Array; failure?: undefined } | { failure: NetworkFailure };
 
 export interface TransferRequest {
   id: string;

@@ -25,7 +25,7 @@ interface Done {
   failure?: IoFailure;
 }
 
-export interface FileFacts {
+interface FileFacts {
   sizeBytes: number;
   modifiedMs: number;
   canSeek: boolean;
@@ -85,7 +85,7 @@ export interface TaskProgress {
   file: number;
 }
 
-export interface CopyResult extends Done {
+interface CopyResult extends Done {
   /** Counted from the batch's first file, also after a failure. */
   filesBegun: number;
   filesFlushed: number;

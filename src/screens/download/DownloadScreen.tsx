@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { DownloadJob } from '../../core/download/downloadJob';
 import { hostOf } from '../../core/download/link';
+import { ltr } from '../../ui/arabic/bidi';
 import { Button } from '../../ui/Button';
 import { Callout, ProblemCallout } from '../../ui/Callout';
 import { Fill, Row } from '../../ui/layout';
@@ -9,7 +10,7 @@ import { Page } from '../../ui/Page';
 import { Progress } from '../../ui/Progress';
 import { SystemMark } from '../../ui/SystemMark';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
+import { NotFound } from '../shell/NotFound';
 import { Screen } from '../shell/Screen';
 import { useStores } from '../shell/stores';
 import { FreshLink } from './FreshLink';
@@ -31,7 +32,7 @@ const STARTED_OVER = {
 export const DownloadScreen = observer(function DownloadScreen() {
   const { download } = useStores();
   const { job, work, completedId } = download;
-  if (!job) return <Redirect href={completedId ? `/image/${completedId}` : '/'} />;
+  if (!job) return completedId ? <Redirect href={`/image/${completedId}`} /> : <NotFound />;
 
   const isRunning = job.state === 'running' || job.state === 'queued';
   const hasFailed = job.state === 'failed';

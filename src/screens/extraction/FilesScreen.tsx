@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { PlannedFile } from '../../core/extraction/plannedFile';
+import { size } from '../../ui/arabic/numbers';
 import { LongList, ListLine } from '../../ui/LongList';
 import { LinkRow, Page } from '../../ui/Page';
-import { size } from '../../ui/arabic/numbers';
 import { open } from '../shell/navigation';
 import { NotFound } from '../shell/NotFound';
 import { Frame } from '../shell/Screen';

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
+import { ltr } from '../../ui/arabic/bidi';
+import { number } from '../../ui/arabic/numbers';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
 import { Waiting } from '../../ui/Progress';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
-import { number } from '../../ui/arabic/numbers';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { StayOnScreen, WorkProgress } from '../shared/WorkProgress';
 import { Screen } from '../shell/Screen';

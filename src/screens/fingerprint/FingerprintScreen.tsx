@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
+import { ltr } from '../../ui/arabic/bidi';
+import { describeProblem } from '../../ui/arabic/problems';
+import { MATCHED_WITH, UNCHECKED_BECAUSE } from '../../ui/arabic/verdicts';
 import { Button } from '../../ui/Button';
 import { Callout, ProblemCallout } from '../../ui/Callout';
 import { Seal } from '../../ui/Seal';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
-import { describeProblem } from '../../ui/arabic/problems';
-import { MATCHED_WITH, UNCHECKED_BECAUSE } from '../../ui/arabic/verdicts';
 import { NextAction } from '../image/ImageActions';
 import { PasteButton } from '../shared/PasteField';
 import { type ImageProps, withImage } from '../shared/withImage';

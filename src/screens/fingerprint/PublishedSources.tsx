@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { findEntry } from '../../core/catalog/sourceEntry';
+import { ltr } from '../../ui/arabic/bidi';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
 import { PasteField } from '../shared/PasteField';
 import type { ImageProps } from '../shared/withImage';
 import { useStores } from '../shell/stores';

@@ -1,9 +1,9 @@
-import { Callout } from '../../ui/Callout';
-import { TextList } from '../../ui/TextList';
-import { Page } from '../../ui/Page';
 import { ltr } from '../../ui/arabic/bidi';
 import { size } from '../../ui/arabic/numbers';
 import { bootSteps } from '../../ui/arabic/profiles';
+import { Callout } from '../../ui/Callout';
+import { Page } from '../../ui/Page';
+import { TextList } from '../../ui/TextList';
 import { Screen } from '../shell/Screen';
 
 const CHOOSING = [

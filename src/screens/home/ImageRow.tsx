@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { Badge } from '../../ui/Callout';
-import { LinkRow } from '../../ui/Page';
 import { ltr } from '../../ui/arabic/bidi';
 import { size } from '../../ui/arabic/numbers';
+import { Badge } from '../../ui/Callout';
+import { LinkRow } from '../../ui/Page';
 import { ImageMark, statusOf } from '../image/ImageHeading';
 import type { ImageProps } from '../shared/withImage';
 import { open } from '../shell/navigation';

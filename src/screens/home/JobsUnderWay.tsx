@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
+import { ltr } from '../../ui/arabic/bidi';
 import { LinkRow, Page } from '../../ui/Page';
 import { amountText, ProgressBar } from '../../ui/Progress';
-import { ltr } from '../../ui/arabic/bidi';
 import { DOWNLOAD_STATES } from '../download/DownloadScreen';
 import { open } from '../shell/navigation';
 import { useStores } from '../shell/stores';

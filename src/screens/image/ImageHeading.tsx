@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import type { ImageStore } from '../../stores/imageStore';
+import { ltr } from '../../ui/arabic/bidi';
+import { size } from '../../ui/arabic/numbers';
+import { describeProblem } from '../../ui/arabic/problems';
+import { VERDICT_BADGES } from '../../ui/arabic/verdicts';
 import { Badge } from '../../ui/Callout';
 import { Fill, Row } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { SystemMark } from '../../ui/SystemMark';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
-import { size } from '../../ui/arabic/numbers';
-import { describeProblem } from '../../ui/arabic/problems';
-import { VERDICT_BADGES } from '../../ui/arabic/verdicts';
 import type { ImageProps } from '../shared/withImage';
 
 const ORIGINS = { library: 'من المكتبة', link: 'من رابط', files: 'من الملفات' };

@@ -1,8 +1,8 @@
+import { blockersOfVerdict } from '../../core/fingerprint/verdict';
+import { MATCHED_WITH } from '../../ui/arabic/verdicts';
 import { Callout, ProblemCallout } from '../../ui/Callout';
 import { Page } from '../../ui/Page';
 import { Waiting } from '../../ui/Progress';
-import { MATCHED_WITH } from '../../ui/arabic/verdicts';
-import { blockersOfVerdict } from '../../core/fingerprint/verdict';
 import { ComputedHash } from '../fingerprint/ComputedHash';
 import { withImage } from '../shared/withImage';
 import { Screen } from '../shell/Screen';

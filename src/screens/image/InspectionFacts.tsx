@@ -1,7 +1,7 @@
 import type { Inspection } from '../../core/image/inspection';
+import { listOf, ltr } from '../../ui/arabic/bidi';
 import { Callout } from '../../ui/Callout';
 import { Fact, Page } from '../../ui/Page';
-import { listOf, ltr } from '../../ui/arabic/bidi';
 
 const FORMATS = { iso: 'ISO', img: 'IMG', unknown: 'غير معروفة' };
 const FILE_SYSTEMS = { iso9660: 'ISO 9660', joliet: 'Joliet', udf: 'UDF', fat: 'FAT', unknown: 'غير معروف' };

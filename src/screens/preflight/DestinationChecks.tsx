@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
+import { ltr } from '../../ui/arabic/bidi';
+import { size } from '../../ui/arabic/numbers';
 import { Button } from '../../ui/Button';
 import { Callout, ProblemCallout } from '../../ui/Callout';
 import { Checkbox } from '../../ui/Checkbox';
 import { LinkRow, Page } from '../../ui/Page';
-import { ltr } from '../../ui/arabic/bidi';
-import { size } from '../../ui/arabic/numbers';
 import { WorkProgress } from '../shared/WorkProgress';
 import { useStores } from '../shell/stores';
 import type { PreflightProps } from './ImageChecks';

@@ -1,14 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
+import { files, size } from '../../ui/arabic/numbers';
+import { PROFILE_LIMITS } from '../../ui/arabic/profiles';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/Checkbox';
 import { Fill, Row } from '../../ui/layout';
-import { TextList } from '../../ui/TextList';
 import { LinkRow, Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
-import { files, size } from '../../ui/arabic/numbers';
-import { PROFILE_LIMITS } from '../../ui/arabic/profiles';
+import { TextList } from '../../ui/TextList';
 import { GetAgainButton } from '../shared/GetAgainButton';
 import { withImage } from '../shared/withImage';
 import { open, openFromHome } from '../shell/navigation';

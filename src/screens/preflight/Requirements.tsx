@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import type { ProblemCode } from '../../core/problem';
+import { size } from '../../ui/arabic/numbers';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
-import { size } from '../../ui/arabic/numbers';
 import { open } from '../shell/navigation';
 import type { PreflightProps } from './ImageChecks';
 

@@ -1,8 +1,8 @@
-import { TextList } from '../../ui/TextList';
+import { NO_BOOT_GUARANTEE } from '../../ui/arabic/profiles';
 import { LinkRow, Page } from '../../ui/Page';
 import { Seal } from '../../ui/Seal';
 import { Text } from '../../ui/Text';
-import { NO_BOOT_GUARANTEE } from '../../ui/arabic/profiles';
+import { TextList } from '../../ui/TextList';
 import { open } from '../shell/navigation';
 import { Screen } from '../shell/Screen';
 

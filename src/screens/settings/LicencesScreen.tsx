@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { ltr } from '../../ui/arabic/bidi';
 import { Button } from '../../ui/Button';
 import { LongList } from '../../ui/LongList';
 import { LinkRow } from '../../ui/Page';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
 import { Frame } from '../shell/Screen';
 import licences from './licences.json';
 

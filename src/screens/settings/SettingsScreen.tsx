@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
-import { Button } from '../../ui/Button';
-import { Fact, LinkRow, Page } from '../../ui/Page';
 import { ltr } from '../../ui/arabic/bidi';
 import { size } from '../../ui/arabic/numbers';
+import { Button } from '../../ui/Button';
+import { Fact, LinkRow, Page } from '../../ui/Page';
 import { open } from '../shell/navigation';
 import { Screen } from '../shell/Screen';
 import { useStores } from '../shell/stores';

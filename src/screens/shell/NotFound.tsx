@@ -1,5 +1,8 @@
-import { Redirect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
+import { goHome } from './navigation';
 
+/** For a screen whose image or job is gone. */
 export function NotFound() {
-  return <Redirect href="/" />;
+  useFocusEffect(goHome);
+  return null;
 }

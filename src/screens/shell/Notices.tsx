@@ -4,8 +4,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Notice } from '../../stores/messages';
-import { Text } from '../../ui/Text';
 import { describeProblem } from '../../ui/arabic/problems';
+import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, useColors } from '../../ui/theme';
 import { useStores } from './stores';
 

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { Question } from '../../stores/messages';
+import { ltr } from '../../ui/arabic/bidi';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { ltr } from '../../ui/arabic/bidi';
 import { useStores } from './stores';
 
 const QUESTIONS: Record<Question['kind'], (subject: string) => [title: string, body: string, yes: string]> = {
