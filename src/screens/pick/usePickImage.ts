@@ -1,4 +1,4 @@
-import { openFromHome } from '../shell/navigation';
+import { open } from '../shell/navigation';
 import { useStores } from '../shell/stores';
 
 /** Opens the system's picker, and then the image that the user chose. */
@@ -6,6 +6,6 @@ export function usePickImage() {
   const { shelf } = useStores();
   return async () => {
     const image = await shelf.pick();
-    if (image) openFromHome(`/image/${image.id}`);
+    if (image) open(`/image/${image.id}`);
   };
 }

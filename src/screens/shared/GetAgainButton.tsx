@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { findEntry } from '../../core/catalog/sourceEntry';
 import { Button } from '../../ui/Button';
 import { usePickImage } from '../pick/usePickImage';
-import { openFromHome } from '../shell/navigation';
+import { goHome, openFromHome } from '../shell/navigation';
 import { useStores } from '../shell/stores';
 import type { ImageProps } from './withImage';
 
@@ -11,8 +11,13 @@ export const GetAgainButton = observer(function GetAgainButton({ image }: ImageP
   const stores = useStores();
   const pickImage = usePickImage();
   const { origin, sourceId, url } = image.record;
+  function pickAgain() {
+    // First: the screens of a replaced image leave for Home by themselves, and would take the new one with them.
+    goHome();
+    return pickImage();
+  }
   if (origin === 'files' && image.problem)
-    return <Button kind="main" icon="folder" label="اختر الملف من جديد" onPress={pickImage} />;
+    return <Button kind="main" icon="folder" label="اختر الملف من جديد" onPress={pickAgain} />;
 
   const entry = findEntry(stores.catalog, sourceId) ?? image.fingerprint.vendor?.entry;
   if (!entry && !url)
