@@ -137,8 +137,8 @@ export function createNodeImageIo(options: ReadOptions = {}): ImageIo {
       const result: Comparison = { differing: [], bypassedCache: true };
       const buffer = spareBuffers.pop() ?? alignedBuffer();
       let open: ReadBack | undefined;
-      const close = () => {
-        open?.close();
+      const close = async () => {
+        await open?.close();
         open = undefined;
       };
       const isEqual = async (file: number, bytes: Uint8Array, isLast: boolean) => {
@@ -149,7 +149,7 @@ export function createNodeImageIo(options: ReadOptions = {}): ImageIo {
       const done = await forEachSlice(batch, literals, async (file, bytes, isLast) => {
         if (result.differing.at(-1) !== file && !(await isEqual(file, bytes, isLast).catch(() => false)))
           result.differing.push(file);
-        if (isLast) close();
+        if (isLast) await close();
       }).finally(close);
       spareBuffers.push(buffer);
       return { ...result, ...done };

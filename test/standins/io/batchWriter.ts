@@ -11,7 +11,7 @@ const FLUSH_EVERY_BYTES = 64 << 20;
 /** Small files are flushed in groups, which lets the file system share the work. */
 const GROUP_FILES = 64;
 /** Below this, a trip through Node's thread pool costs more than the write. */
-const SMALL_WRITE_BYTES = 256 << 10;
+const SMALL_WRITE_BYTES = 1 << 20;
 
 interface OpenFile {
   path: string;

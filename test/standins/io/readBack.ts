@@ -3,19 +3,24 @@ import { promisify } from 'node:util';
 import { errnoOf } from './failure';
 
 const read = promisify(fs.read);
-const BUFFER_BYTES = 8 << 20;
+const PIECE_BYTES = 4 << 20;
+const PIECES = 3;
 const BLOCK_BYTES = 4096;
 const SMALL_READ_BYTES = 256 << 10;
 
 /** A direct read needs aligned memory, and V8 gives a resizable buffer pages of its own. */
-export const alignedBuffer = () => Buffer.from(new ArrayBuffer(BUFFER_BYTES, { maxByteLength: BUFFER_BYTES }));
+export const alignedBuffer = (length = PIECES * PIECE_BYTES) =>
+  Buffer.from(new ArrayBuffer(length, { maxByteLength: length }));
 
-/** Reads one file of the destination from its start, past the cache where the system allows. */
+/** Reads one file of the destination from its start, a little ahead, and past the cache where the system allows. */
 export class ReadBack {
   readonly bypassesCache: boolean;
   private readonly descriptor: number;
-  private unreadBytes: number;
-  private buffered: Buffer;
+  private readonly sizeBytes: number;
+  private readonly ahead: Promise<Buffer>[] = [];
+  private piecesAsked = 0;
+  private comparedBytes = 0;
+  private buffered: Buffer = Buffer.alloc(0);
 
   constructor(
     path: string,
@@ -29,12 +34,11 @@ export class ReadBack {
       this.descriptor = fs.openSync(path, 'r');
       this.bypassesCache = false;
     }
-    this.unreadBytes = fs.fstatSync(this.descriptor).size;
-    this.buffered = buffer.subarray(0, 0);
+    this.sizeBytes = fs.fstatSync(this.descriptor).size;
   }
 
   get isAtEnd(): boolean {
-    return this.unreadBytes === 0 && this.buffered.length === 0;
+    return this.comparedBytes === this.sizeBytes;
   }
 
   async continuesWith(expected: Uint8Array): Promise<boolean> {
@@ -43,22 +47,35 @@ export class ReadBack {
       const length = Math.min(this.buffered.length, expected.length - done);
       if (length === 0 || this.buffered.compare(expected, done, done + length, 0, length) !== 0) return false;
       this.buffered = this.buffered.subarray(length);
+      this.comparedBytes += length;
       done += length;
     }
     return true;
   }
 
-  close(): void {
+  async close(): Promise<void> {
+    await Promise.all(this.ahead);
     fs.closeSync(this.descriptor);
   }
 
   private async refill(): Promise<void> {
-    const wanted = Math.min(this.buffer.length, Math.ceil(this.unreadBytes / BLOCK_BYTES) * BLOCK_BYTES);
-    const count =
-      wanted < SMALL_READ_BYTES
-        ? fs.readSync(this.descriptor, this.buffer, 0, wanted, null)
-        : (await read(this.descriptor, this.buffer, 0, wanted, null)).bytesRead;
-    this.unreadBytes -= count;
-    this.buffered = this.buffer.subarray(0, count);
+    while (this.ahead.length < PIECES && this.piecesAsked * PIECE_BYTES < this.sizeBytes) {
+      // A piece that cannot be read is empty, and so differs.
+      this.ahead.push(this.readPiece(this.piecesAsked++).catch(() => Buffer.alloc(0)));
+    }
+    this.buffered = (await this.ahead.shift()) ?? this.buffered;
+  }
+
+  private async readPiece(index: number): Promise<Buffer> {
+    const [offset, start] = [index * PIECE_BYTES, (index % PIECES) * PIECE_BYTES];
+    const length = Math.min(PIECE_BYTES, this.sizeBytes - offset);
+    const inBlocks = Math.ceil(length / BLOCK_BYTES) * BLOCK_BYTES;
+    for (let filled = 0; filled < length;) {
+      const call = [this.descriptor, this.buffer, start + filled, inBlocks - filled, offset + filled] as const;
+      const count = length < SMALL_READ_BYTES ? fs.readSync(...call) : (await read(...call)).bytesRead;
+      if (count === 0) throw new Error('The file ended early');
+      filled += count;
+    }
+    return this.buffer.subarray(start, start + length);
   }
 }
