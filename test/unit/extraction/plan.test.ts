@@ -62,8 +62,10 @@ describe('a large install image', () => {
   test('is copied in a few runs, not blob by blob', async () => {
     const { files } = await planOf('windows', { maxFileBytes: 12_000, partBytes: 9000 });
     const part = files.find((file) => file.path === 'sources/install2.swm');
-    // Its blobs and then its XML.
-    expect([part.pieces.at(-2).length / 50 > 3, part.pieces.filter(isExtent).length]).toEqual([true, 2]);
+    const blobCount = part.pieces.at(-2).length / 50;
+    expect(blobCount).toBeGreaterThan(5);
+    // One run for what each of the three editions added, and the XML.
+    expect(part.pieces.filter(isExtent)).toHaveLength(4);
   });
 
   test.each([
