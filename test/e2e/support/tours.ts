@@ -1,7 +1,8 @@
 /** Walks that pass every screen in each of its states. The accessibility test and the pictures both take them. */
 import { appendFileSync, rmSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { fixtureBytes, writeFixture } from '../../fixtures';
-import { put } from '../../images/tools';
+import { put, run } from '../../images/tools';
 import type { Driver } from './driver';
 
 type Tour = (app: Driver, stop: (name: string) => Promise<void>) => Promise<void>;
@@ -44,6 +45,9 @@ const windowsToDrive: Tour = async (app, stop) => {
   await app.tap('قارن البصمة');
   await stop('fingerprint-hashing');
   await app.type('بصمة الناشر', `Arabic 64-bit\t${app.sha256Of(app.sample('windows')).toUpperCase()}`);
+  await app.toggle('Background');
+  await app.toggle('Background');
+  await app.see('غادرت التطبيق');
   await stop('fingerprint-awaiting');
   app.site.holdAt('loaders');
   await app.heading('مطابق').waitFor();
@@ -114,6 +118,16 @@ const linuxFromFiles: Tour = async (app, stop) => {
   await app.tap('رجوع');
   await app.pickImage(put(app.site.home, '24.04-live (1).iso', fixtureBytes('windows').subarray(0, 600_000)));
   await stop('image-truncated');
+  await app.tap('رجوع');
+  await app.tap(/^اختيار من الملفات/);
+  const stream = `${app.site.home}/cloud.iso`;
+  run('mkfifo', [stream]);
+  await app.answerPicker(stream);
+  await app.see('نسخ الصورة إلى الهاتف');
+  await stop('pick-copying');
+  await writeFile(stream, fixtureBytes('udf-only'));
+  await app.see('صيغة UDF غير مدعومة');
+  await stop('image-udf-only');
 };
 
 const refusalsAndHelp: Tour = async (app, stop) => {
