@@ -4,6 +4,7 @@ import type { IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { dirname, join } from 'node:path';
 import type { TLSSocket } from 'node:tls';
+import { promisify } from 'node:util';
 import type {
   HttpResponse,
   ImageFetcher,
@@ -20,6 +21,8 @@ export interface FetcherOptions {
   /** The fixture server's. */
   loopbackCertificate?: string;
 }
+
+const flush = promisify(fs.fsync);
 
 const IDLE_TIMEOUT_MS = 30_000;
 const REPORT_EVERY_MS = 100;
@@ -163,6 +166,7 @@ export class NodeFetcher implements ImageFetcher {
     const headers = offset > 0 ? { ...request.headers, Range: `bytes=${offset}-` } : request.headers;
     const incoming = await this.open(url, { headers, signal });
     let descriptor: number | undefined;
+    let flushing: Promise<string | undefined> | undefined;
     try {
       const isWritten = incoming.statusCode === 206 || (incoming.statusCode === 200 && offset === 0);
       const response = { ...describe(url, incoming), bodyOffset: isWritten ? offset : undefined };
@@ -176,12 +180,20 @@ export class NodeFetcher implements ImageFetcher {
         onDisk(() => fs.writeFileSync(file, chunk));
         if (Date.now() - reportedAt < REPORT_EVERY_MS) continue;
         reportedAt = Date.now();
+        // Flushing as it goes leaves little for the last flush.
+        flushing ??= flush(file).then(
+          () => (flushing = undefined),
+          (error: unknown) => errnoOf(error),
+        );
         this.report();
       }
       signal.throwIfAborted();
+      const errno = await flushing;
+      if (errno) throw new NetworkError({ layer: 'disk', errno });
       onDisk(() => fs.fsyncSync(file));
     } finally {
       incoming.destroy();
+      await flushing;
       if (descriptor !== undefined) fs.closeSync(descriptor);
     }
   }
