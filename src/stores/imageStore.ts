@@ -1,4 +1,5 @@
 import { specifiedKaliOf } from '../core/catalog/releases';
+import { findEntry, type SourceEntry } from '../core/catalog/sourceEntry';
 import { examineImage } from '../core/image/examine';
 import { type Inspection, toInspection } from '../core/image/inspection';
 import { type ImageFile, isUnchanged, locateImage, requireUnchanged, sourceOfImage } from '../core/io/imageFile';
@@ -43,6 +44,11 @@ export class ImageStore {
   get place(): Place {
     const { id, fileName, localUri, bookmark } = this.record;
     return localUri === undefined ? this.context.storage.placeOf(id, fileName) : { uri: localUri, bookmark };
+  }
+
+  /** The library entry that it was downloaded from, or that its name points to. */
+  get entry(): SourceEntry | undefined {
+    return findEntry(this.context.catalog, this.record.sourceId) ?? this.fingerprint.vendor?.entry;
   }
 
   get inspection(): Inspection | undefined {

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import type { DownloadJob } from '../../core/download/downloadJob';
 import { hostOf } from '../../core/download/link';
 import { ltr } from '../../ui/arabic/bidi';
+import { DOWNLOAD_STATES } from '../../ui/arabic/downloadStates';
 import { Button } from '../../ui/Button';
 import { Callout, ProblemCallout } from '../../ui/Callout';
 import { Fill, Row } from '../../ui/layout';
@@ -14,15 +14,6 @@ import { NotFound } from '../shell/NotFound';
 import { Screen } from '../shell/Screen';
 import { useStores } from '../shell/stores';
 import { FreshLink } from './FreshLink';
-
-export const DOWNLOAD_STATES: Record<DownloadJob['state'], string> = {
-  queued: 'جارٍ التنزيل',
-  running: 'جارٍ التنزيل',
-  paused: 'التنزيل متوقف مؤقتًا',
-  failed: 'تعذّر التنزيل',
-  completed: 'اكتمل التنزيل',
-  cancelled: 'أُلغي التنزيل',
-};
 
 const STARTED_OVER = {
   'file-changed': 'تغيّر الملف على الخادم، فلا يصح أن يُكمَل به ما نُزّل.',

@@ -4,11 +4,12 @@ import { findEntry } from '../../core/catalog/sourceEntry';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
+import { OfficialPageButton } from '../shared/OfficialPageButton';
 import { PasteField } from '../shared/PasteField';
 import { useStores } from '../shell/stores';
 
 export const FreshLink = observer(function FreshLink() {
-  const { download, catalog, openPage } = useStores();
+  const { download, catalog } = useStores();
   const [text, setText] = useState('');
   const [isChecking, setChecking] = useState(false);
   const entry = findEntry(catalog, download.job?.sourceId);
@@ -22,7 +23,7 @@ export const FreshLink = observer(function FreshLink() {
   return (
     <Page title="أكمل من رابط جديد">
       <Text>إن كان للملف نفسه أكمل التطبيق من حيث توقف، متى سمح الهاتف بذلك.</Text>
-      {entry && <Button icon="page" label="افتح الصفحة الرسمية" onPress={() => openPage(entry.officialPageUrl)} />}
+      {entry && <OfficialPageButton entry={entry} />}
       <PasteField
         label="الرابط الجديد"
         placeholder="https://"

@@ -1,12 +1,11 @@
 import { observer } from 'mobx-react-lite';
-import { findEntry } from '../../core/catalog/sourceEntry';
 import { ltr } from '../../ui/arabic/bidi';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
 import { Text } from '../../ui/Text';
+import { OfficialPageButton } from '../shared/OfficialPageButton';
 import { PasteField } from '../shared/PasteField';
 import type { ImageProps } from '../shared/withImage';
-import { useStores } from '../shell/stores';
 
 export const FetchButton = observer(function FetchButton({
   image: { fingerprint },
@@ -30,9 +29,7 @@ export const PublishedSources = observer(function PublishedSources({
   image,
   offersFetch,
 }: ImageProps & { offersFetch: boolean }) {
-  const { catalog, openPage } = useStores();
-  const { fingerprint, record } = image;
-  const entry = findEntry(catalog, record.sourceId) ?? fingerprint.vendor?.entry;
+  const { entry, fingerprint, record } = image;
   return (
     <Page>
       {offersFetch && <FetchButton image={image} />}
@@ -49,9 +46,7 @@ export const PublishedSources = observer(function PublishedSources({
       {record.pasted && record.vendor?.isListed && (
         <Button label="تجاهل ما لصقته" onPress={() => fingerprint.dropPasted()} />
       )}
-      {entry && (
-        <Button kind="quiet" icon="page" label="افتح الصفحة الرسمية" onPress={() => openPage(entry.officialPageUrl)} />
-      )}
+      {entry && <OfficialPageButton kind="quiet" entry={entry} />}
     </Page>
   );
 });

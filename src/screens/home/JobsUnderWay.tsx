@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { ltr } from '../../ui/arabic/bidi';
+import { DOWNLOAD_STATES } from '../../ui/arabic/downloadStates';
 import { LinkRow, Page } from '../../ui/Page';
 import { amountText, ProgressBar } from '../../ui/Progress';
-import { DOWNLOAD_STATES } from '../download/DownloadScreen';
 import { open } from '../shell/navigation';
 import { useStores } from '../shell/stores';
 

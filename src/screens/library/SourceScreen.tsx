@@ -4,7 +4,6 @@ import { findEntry, type SourceEntry } from '../../core/catalog/sourceEntry';
 import { hostOf } from '../../core/download/link';
 import { listOf, ltr } from '../../ui/arabic/bidi';
 import { PROFILE_BADGES, PROFILE_LIMITS } from '../../ui/arabic/profiles';
-import { Button } from '../../ui/Button';
 import { Badge } from '../../ui/Callout';
 import { Fill, Row } from '../../ui/layout';
 import { Fact, Page } from '../../ui/Page';
@@ -12,6 +11,7 @@ import { SystemMark } from '../../ui/SystemMark';
 import { Text } from '../../ui/Text';
 import { TextList } from '../../ui/TextList';
 import { LinkField, OfferAction, OfferResult, resultKeyOf } from '../link/Offer';
+import { OfficialPageButton } from '../shared/OfficialPageButton';
 import { NotFound } from '../shell/NotFound';
 import { Screen } from '../shell/Screen';
 import { useStores } from '../shell/stores';
@@ -73,7 +73,7 @@ export const SourceScreen = observer(function SourceScreen() {
         {!entry.directUrl && (
           <TextList isNumbered items={entry.extractProfile === 'windows' ? MICROSOFT_STEPS : VENDOR_STEPS} />
         )}
-        <Button icon="page" label="افتح الصفحة الرسمية" onPress={() => stores.openPage(entry.officialPageUrl)} />
+        <OfficialPageButton entry={entry} />
         <LinkField offers={offers} />
       </Page>
     </Screen>

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { findEntry } from '../../core/catalog/sourceEntry';
 import { Button } from '../../ui/Button';
 import { usePickImage } from '../pick/usePickImage';
 import { goHome, openFromHome } from '../shell/navigation';
@@ -10,7 +9,7 @@ import type { ImageProps } from './withImage';
 export const GetAgainButton = observer(function GetAgainButton({ image }: ImageProps) {
   const stores = useStores();
   const pickImage = usePickImage();
-  const { origin, sourceId, url } = image.record;
+  const { origin, url } = image.record;
   function pickAgain() {
     // First: the screens of a replaced image leave for Home by themselves, and would take the new one with them.
     goHome();
@@ -19,7 +18,7 @@ export const GetAgainButton = observer(function GetAgainButton({ image }: ImageP
   if (origin === 'files' && image.problem)
     return <Button kind="main" icon="folder" label="اختر الملف من جديد" onPress={pickAgain} />;
 
-  const entry = findEntry(stores.catalog, sourceId) ?? image.fingerprint.vendor?.entry;
+  const { entry } = image;
   if (!entry && !url)
     return <Button kind="main" icon="library" label="نزّل الصورة من المكتبة" onPress={() => openFromHome('/library')} />;
 
